@@ -1,1 +1,4 @@
-export {}
+export { isPossibleBirthDate, parseTypedDate } from './dates'
+export { readCode } from './read-code'
+export { readPrint } from './read-print'
+export * from './reading'

@@ -1,0 +1,36 @@
+import type { IdReading, ReadOptions } from '@venue-door/id-reader'
+
+/** `uri` is a blob: URL on the web and a file URI on phones. */
+export interface IdPhoto {
+  uri: string
+  width: number
+  height: number
+}
+
+/** Anything but `ok` explains why fields are missing, and is worth a retake. */
+export type PhotoQuality = 'ok' | 'too_dark' | 'blurred'
+
+export interface PhotoReading {
+  reading: IdReading
+  quality: PhotoQuality
+}
+
+export type ReaderStatus =
+  | { state: 'idle' }
+  /** `progress` runs from 0 to 1. */
+  | { state: 'loading'; progress: number }
+  | { state: 'ready' }
+  | { state: 'failed' }
+
+export interface IdReader {
+  /** Starts loading the recogniser, or tries again after a failure. Cheap to call often. */
+  warmUp(): void
+  /** With `subscribe`, fits React's `useSyncExternalStore`. */
+  getStatus(): ReaderStatus
+  subscribe(onChange: () => void): () => void
+  /**
+   * Reads the print, or a code, in a still photo, waiting for the recogniser if need be.
+   * An unreadable card gives empty fields; it rejects only when the recogniser itself fails.
+   */
+  readPhoto(photo: IdPhoto, options: ReadOptions): Promise<PhotoReading>
+}

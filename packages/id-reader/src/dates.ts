@@ -1,0 +1,55 @@
+const OLDEST_AGE_YEARS = 110
+
+const MONTH_NAMES = [
+  'JANUARY',
+  'FEBRUARY',
+  'MARCH',
+  'APRIL',
+  'MAY',
+  'JUNE',
+  'JULY',
+  'AUGUST',
+  'SEPTEMBER',
+  'OCTOBER',
+  'NOVEMBER',
+  'DECEMBER',
+]
+
+/** The month, from 1 to 12, whose English name starts with these three or more letters. */
+export function monthNamed(word: string): number | null {
+  const index = MONTH_NAMES.findIndex((name) => word.length >= 3 && name.startsWith(word.toUpperCase()))
+  return index < 0 ? null : index + 1
+}
+
+/** YYYY-MM-DD, or null where the calendar has no such day or the year belongs on no ID. */
+export function isoDate(year: number, month: number, day: number): string | null {
+  if (!(year >= 1900 && year <= 2199)) return null
+  const date = new Date(Date.UTC(year, month - 1, day))
+  return date.getUTCMonth() === month - 1 && date.getUTCDate() === day ? date.toISOString().slice(0, 10) : null
+}
+
+export const yearOf = (date: string): number => Number(date.slice(0, 4))
+
+export function isPossibleBirthDate(date: string, today: string): boolean {
+  return date < today && yearOf(today) - yearOf(date) <= OLDEST_AGE_YEARS
+}
+
+const SEPARATOR = String.raw`[\s/.,\-–]+`
+const YEAR_FIRST = new RegExp(String.raw`^(\d{4})${SEPARATOR}(\d{1,2})${SEPARATOR}(\d{1,2})$`)
+const DAY_FIRST = new RegExp(String.raw`^(\d{1,2})${SEPARATOR}(\d{1,2})${SEPARATOR}(\d{4})$`)
+const MONTH_IN_WORDS = new RegExp(
+  String.raw`^(\d{1,2})(?:ST|ND|RD|TH)?(?:${SEPARATOR})?([A-Z]{3,9})(?:${SEPARATOR})?(\d{4})$`,
+)
+const BARE_DIGITS = /^(\d{2})(\d{2})(\d{4})$/
+
+/**
+ * A date as a guard types it: day first (`3/7/2008`, `03072008`, `3 Jul 2008`) or `2008-07-03`.
+ * A two-digit year is refused, since its century decides an age.
+ */
+export function parseTypedDate(typed: string): string | null {
+  const text = typed.normalize('NFKC').trim().toUpperCase()
+  const yearFirst = YEAR_FIRST.exec(text)
+  if (yearFirst) return isoDate(Number(yearFirst[1]), Number(yearFirst[2]), Number(yearFirst[3]))
+  const [, day, month = '', year] = DAY_FIRST.exec(text) ?? BARE_DIGITS.exec(text) ?? MONTH_IN_WORDS.exec(text) ?? []
+  return isoDate(Number(year), monthNamed(month) ?? Number(month), Number(day))
+}
