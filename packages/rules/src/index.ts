@@ -1,1 +1,10 @@
-export {}
+export * from './bans'
+export * from './calendar'
+export * from './dates'
+export * from './format'
+export * from './id-numbers'
+export * from './names'
+export * from './occupancy'
+export * from './people'
+export * from './search'
+export * from './verdict'
