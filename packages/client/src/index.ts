@@ -1,1 +1,2 @@
-export {}
+export * from './door-client'
+export type * from './ports'

@@ -1,1 +1,10 @@
-export {}
+// Routes are imported by feature, as `@venue-door/protocol/routes/<name>`.
+export * from './commands'
+export * from './errors'
+export * from './fields'
+export * from './labels'
+export * from './limits'
+export * from './new-records'
+export * from './photo-paths'
+export * from './records'
+export * from './route'
