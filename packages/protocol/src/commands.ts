@@ -13,6 +13,7 @@ import {
   PhoneMark,
   ReasonCategory,
 } from './records'
+import type { Access } from './route'
 
 const { nameLength, idNumberLength, shortTextLength, longTextLength } = LIMITS
 const marks = z.array(PhoneMark).max(PhoneMark.options.length).default([])
@@ -100,7 +101,7 @@ export const IncidentData = z.object({
 export const COMMAND_DATA = {
   'entry.record': EntryData,
   'counter.change': z.object({ delta: z.literal([1, -1]) }),
-  /** Supervisors only: a reset or a head count. */
+  /** A reset or a head count. */
   'counter.set': z.object({ setTo: z.int().min(0).max(LIMITS.capacity) }),
   'ban.raise': BanData,
   'warning.delete': z.object({ recordId: Id }),
@@ -113,6 +114,24 @@ export const COMMAND_DATA = {
 
 export type CommandType = keyof typeof COMMAND_DATA
 export const COMMAND_TYPES = Object.keys(COMMAND_DATA) as CommandType[]
+
+/**
+ * `uploader` commands are facts, stored even from a disabled guard or a revoked phone, and marked. The others take
+ * something away, so they need an author in good standing.
+ */
+export const COMMAND_ACCESS: Record<CommandType, Extract<Access, 'uploader' | 'guard' | 'supervisor'>> = {
+  'entry.record': 'uploader',
+  'counter.change': 'uploader',
+  'counter.set': 'supervisor',
+  'ban.raise': 'uploader',
+  'warning.delete': 'guard',
+  'inspection.record': 'uploader',
+  'inspection.delete': 'guard',
+  'incident.record': 'uploader',
+  'incident.note': 'uploader',
+  'incident.signOff': 'uploader',
+}
+
 export type CommandInput<T extends CommandType> = z.input<(typeof COMMAND_DATA)[T]>
 export type CommandData<T extends CommandType> = z.output<(typeof COMMAND_DATA)[T]>
 export type Command<T extends CommandType = CommandType> = {

@@ -22,6 +22,7 @@ export type ErrorCode = keyof typeof ERROR_STATUS
 export const MESSAGES = {
   wrongCredentials: 'Incorrect e-mail or password',
   accountDisabled: 'Account disabled – contact your supervisor',
+  deviceRevoked: 'This phone has been revoked – contact your supervisor',
   forbidden: 'Not allowed for your role',
 } as const
 

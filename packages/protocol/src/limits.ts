@@ -14,6 +14,11 @@ export const LIMITS = {
   minPasswordLength: 10,
   maxPasswordLength: 200,
   capacity: 200_000,
+  /** For each route that needs no sign-in, from one address. */
+  anonymousCallsPerMinute: 600,
+  /** Wrong passwords for one account before it must wait: from one address, and from all together. */
+  wrongPasswordsPerAddress: 5,
+  wrongPasswordsPerAccount: 30,
 } as const
 
 /** Phones send this in the header below. The server answers `app_too_old` to a version it no longer serves. */

@@ -22,6 +22,8 @@ export interface Route {
   body?: z.ZodType | 'bytes'
   /** For a body whose limit is not `LIMITS.jsonBodyBytes`. */
   maxBodyBytes?: number
+  /** For each guard, or each address where nobody is signed in. Door work has no such limit. */
+  maxPerMinute?: number
   response: z.ZodType | 'bytes'
 }
 

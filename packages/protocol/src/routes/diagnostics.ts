@@ -32,6 +32,7 @@ export const reportErrorsRoute = defineRoute({
   path: '/error-reports',
   summary: 'Report crashes and non-fatal errors',
   access: 'guard',
+  maxPerMinute: 60,
   body: z.object({ reports: z.array(ErrorReport).max(50) }),
   response: z.object({ received: z.int() }),
 })

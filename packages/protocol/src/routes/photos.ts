@@ -19,6 +19,7 @@ export const uploadLinksRoute = defineRoute({
   response: z.object({
     links: z.array(
       z.discriminatedUnion('status', [
+        /** `url` is relative to the server's address, here and below. */
         z.object({ path: z.string(), status: z.literal('wanted'), url: z.string() }),
         /** `settled`: already stored, or since removed. `unknown`: no record of the caller's names it. */
         z.object({ path: z.string(), status: z.enum(['settled', 'unknown']) }),

@@ -43,6 +43,8 @@ export const pushRoute = defineRoute({
       .max(LIMITS.commandsPerPush, `Push at most ${LIMITS.commandsPerPush} commands at a time`),
     /** For a supervisor who sends the records of a guard whose credential is dead. */
     onBehalfOf: Id.optional(),
+    /** The last mark that no pull has carried yet. If that push is lost, the reply repeats its mark. */
+    pushMark: Opaque.nullable().default(null),
   }),
   response: z.object({
     results: z.array(PushResult),
@@ -102,7 +104,9 @@ export const pullRoute = defineRoute({
     cursor: Opaque.nullable().default(null),
     pushMark: Opaque.nullable().default(null),
     /** For the supervisors' list of phones. */
-    device: z.object({ unsentCount: z.int32().min(0), oldestUnsentAt: Instant.nullable() }).optional(),
+    device: z.object({ unsentCount: z.int32().min(0), oldestUnsentAt: Instant.nullable(),
+/** The phone's uncorrected clock. After the server's date jumps, its jobs wait for a phone to agree. */
+ownTime: Instant.optional() }).optional(),
   }),
   response: Pull,
 })

@@ -1,0 +1,38 @@
+const LIVE = `status in ('pending', 'active') and deleted_at is null`
+
+export const bans = [
+  `create table bans (
+    id uuid primary key,
+    venue_id uuid not null references venues,
+    kind text not null,
+    status text not null,
+    patron_name text not null,
+    patron_dob date,
+    id_number text,
+    patron_photo_path text,
+    evidence_paths text[] not null,
+    pending_photo_paths text[] not null,
+    reason_category text not null,
+    description text not null,
+    club text not null,
+    state text not null,
+    starts_at date not null,
+    ends_at date,
+    raised_by uuid not null references guards,
+    decided_by uuid references guards,
+    decided_at timestamptz,
+    decision_note text,
+    clearances jsonb not null,
+    import_id uuid,
+    marks text[] not null,
+    created_at timestamptz not null,
+    received_at timestamptz not null,
+    deleted_at timestamptz,
+    search_text text not null,
+    id_key text,
+    version bigint not null
+  )`,
+  'create index bans_by_version on bans (venue_id, version, id)',
+  `create index live_bans_by_dob on bans (venue_id, patron_dob) where ${LIVE}`,
+  `create index live_bans_by_number on bans (venue_id, id_key) where ${LIVE}`,
+]

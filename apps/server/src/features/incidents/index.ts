@@ -1,0 +1,48 @@
+import { newIncident, newIncidentAddition, Refusal } from '@venue-door/protocol'
+import { insertRows } from '../../db/insert-rows'
+import type { Feature } from '../../feature'
+import { pendingPhotoRows } from '../photos/rows'
+import { type Arrival, handleEach } from '../sync/command-handler'
+import type { VenueWrite } from '../venue/write-venue'
+
+/** The venue's writes run one at a time and a failed one rolls back, so the numbers have no gaps. */
+const record = handleEach('incident.record', async ({ db, venueId, version }, { command, origin }) => {
+  const incident = newIncident(command, origin)
+  const { last } = await db
+    .selectFrom('incidents')
+    .select((row) => row.fn.max<number | null>('number').as('last'))
+    .where('venueId', '=', venueId)
+    .executeTakeFirstOrThrow()
+  await insertRows(db, {
+    incidents: [{ ...incident, number: (last ?? 0) + 1, version }],
+    photos: pendingPhotoRows('incidents', incident, incident.guardId),
+  })
+})
+
+async function addTo(
+  { db, venueId, version }: VenueWrite,
+  { command, origin }: Arrival<'incident.note' | 'incident.signOff'>,
+): Promise<void> {
+  const incident = await db
+    .updateTable('incidents')
+    .set({ version })
+    .where((row) => row.and({ id: command.data.recordId, venueId }))
+    .returning(['id', 'guardId', 'involvedGuardIds'])
+    .executeTakeFirst()
+  if (!incident) throw new Refusal('not_found', 'The server has no such incident')
+  if (command.type === 'incident.signOff') {
+    const isInvolved = [incident.guardId, ...incident.involvedGuardIds].includes(origin.guardId)
+    if (!isInvolved || origin.marks.includes('sent_on_behalf')) {
+      throw new Refusal('forbidden', 'Only a guard who was involved can sign off, from their own account')
+    }
+  }
+  await db
+    .insertInto('incidentAdditions')
+    .values({ ...newIncidentAddition(command, origin), incidentId: incident.id, sequence: origin.sequence })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute()
+}
+
+export const incidents: Feature = {
+  commands: [record, handleEach('incident.note', addTo), handleEach('incident.signOff', addTo)],
+}

@@ -1,0 +1,26 @@
+import type { Feature } from '../feature'
+import type { ServerOptions } from '../server'
+import { accounts } from './accounts'
+import { bans } from './bans'
+import { diagnostics } from './diagnostics'
+import { entries } from './entries'
+import { incidents } from './incidents'
+import { inspections } from './inspections'
+import { photos } from './photos'
+import { sync } from './sync'
+import { venue } from './venue'
+
+export function createFeatures(options: ServerOptions): Feature[] {
+  const features = [
+    accounts(options.recoveryKey),
+    bans,
+    diagnostics,
+    entries,
+    incidents,
+    inspections,
+    photos,
+    venue,
+    ...(options.features ?? []),
+  ]
+  return [...features, sync(features.flatMap((feature) => feature.commands ?? []))]
+}

@@ -1,0 +1,36 @@
+import helmet from '@fastify/helmet'
+import type { FastifyInstance } from 'fastify'
+
+const SELF = "'self'"
+const NONE = "'none'"
+
+export async function sendSecurityHeaders(app: FastifyInstance): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: [SELF],
+        scriptSrc: [SELF, "'wasm-unsafe-eval'"],
+        // React Native for Web writes its styles into the page.
+        styleSrc: [SELF, "'unsafe-inline'"],
+        imgSrc: [SELF, 'blob:', 'data:'],
+        mediaSrc: [SELF, 'blob:'],
+        connectSrc: [SELF, 'blob:', 'data:'],
+        workerSrc: [SELF],
+        objectSrc: [NONE],
+        baseUri: [NONE],
+        formAction: [SELF],
+        frameAncestors: [NONE],
+      },
+    },
+    // With the default opener policy, this gives the ID reader its threads.
+    crossOriginEmbedderPolicy: true,
+    xFrameOptions: { action: 'deny' },
+    strictTransportSecurity: false,
+  })
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('permissions-policy', 'camera=(self), microphone=(), geolocation=()')
+    if (request.protocol === 'https') reply.header('strict-transport-security', 'max-age=15552000')
+    done()
+  })
+}
