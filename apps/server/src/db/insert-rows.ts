@@ -1,4 +1,5 @@
-import { CompiledQuery, type Selectable } from 'kysely'
+import type { Selectable } from 'kysely'
+import { runPrepared } from './prepared'
 import type { Db, Tables } from './tables'
 
 export type Rows = { [Table in keyof Tables]?: readonly Selectable<Tables[Table]>[] }
@@ -33,5 +34,5 @@ export async function insertRows(db: Db, rows: Rows): Promise<void> {
     return `new_${table} as (insert into ${table} select * from ${source} ${ON_CONFLICT[name as keyof Tables] ?? ''})`
   })
   const parameters = batches.map(([, list]) => JSON.stringify(list.map(toColumns)))
-  await db.executeQuery(CompiledQuery.raw(`with ${inserts.join(', ')} select 1`, parameters))
+  await runPrepared(db, `with ${inserts.join(', ')} select 1`, parameters)
 }

@@ -28,7 +28,9 @@ export async function readPage<Schema, Table extends keyof Schema, Row>(
   if (cursor) {
     const position = decodeOpaque(Position, cursor)
     if (position?.length !== by.length) throw badCursor()
-    page = page.where(sql<boolean>`(${sql.join(columns)}) ${sql.raw(order === 'desc' ? '<' : '>')} (${sql.join(position)})`)
+    page = page.where(
+      sql<boolean>`(${sql.join(columns)}) ${sql.raw(order === 'desc' ? '<' : '>')} (${sql.join(position)})`,
+    )
   }
   const rows = await page.execute().catch((error: unknown) => {
     throw cursor && isDataError(error) ? badCursor() : error

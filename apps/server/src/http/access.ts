@@ -32,7 +32,8 @@ async function authorise(context: Context, request: FastifyRequest, access: Acce
   }
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? ''
   const caller = await identifyCaller(context, token)
-  const mayCall = caller.credential === 'upload' ? access === 'uploader' : access !== 'supervisor' || caller.isSupervisor
+  const mayCall =
+    caller.credential === 'upload' ? access === 'uploader' : access !== 'supervisor' || caller.isSupervisor
   if (!mayCall) throw new Refusal('forbidden', MESSAGES.forbidden)
   return caller
 }

@@ -3,7 +3,7 @@ import rateLimit from '@fastify/rate-limit'
 import websocket from '@fastify/websocket'
 import { LIMITS, Refusal } from '@venue-door/protocol'
 import { MINUTE_MS } from '@venue-door/rules'
-import Fastify, { type FastifyInstance } from 'fastify'
+import Fastify, { type FastifyInstance, LogController } from 'fastify'
 import { validatorCompiler } from 'fastify-type-provider-zod'
 import type { z } from 'zod'
 import type { Context } from '../context'
@@ -34,7 +34,7 @@ export async function createApp(
     ...(https && { https }),
     trustProxy,
     loggerInstance: context.log,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBodyBytes,
     requestTimeout: 5 * MINUTE_MS,
     exposeHeadRoutes: false,
@@ -43,7 +43,11 @@ export async function createApp(
     frameworkErrors: sendError,
   })
   app.setValidatorCompiler(validatorCompiler)
-  app.setSerializerCompiler<z.ZodType>(({ schema }) => (reply) => JSON.stringify(schema.parse(reply)))
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (reply) =>
+        JSON.stringify(schema.parse(reply)),
+  )
   app.setErrorHandler(sendError)
   app.addHook('onResponse', (request, reply, done) => {
     const level = reply.statusCode >= 400 ? 'info' : 'debug'

@@ -29,7 +29,8 @@ function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
 /** Every failure leaves as an `ErrorBody`. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { code, message, field } = toRefusal(error, request)
-  if (ERROR_STATUS[code] >= 500 && !(error instanceof Refusal)) request.log.error({ req: request, err: error }, 'failed')
+  if (ERROR_STATUS[code] >= 500 && !(error instanceof Refusal))
+    request.log.error({ req: request, err: error }, 'failed')
   const body: ErrorBody = { error: code, message, field }
   reply.code(ERROR_STATUS[code]).type('application/json').header('cache-control', 'no-store').send(body)
 }

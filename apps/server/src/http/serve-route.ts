@@ -37,6 +37,8 @@ export function serveRoute(app: FastifyInstance, context: Context, { route, hand
     config: { access: route.access, route, rateLimit: rateLimitOf(route) },
     preValidation(request, _reply, done) {
       if (route.body) request.body ??= route.body === 'bytes' ? Buffer.alloc(0) : {}
+      // `?night=` means the same as no `night`.
+      request.query = Object.fromEntries(Object.entries(request.query as object).filter(([, value]) => value !== ''))
       done()
     },
     async handler({ caller, params, query, body, ip }, reply) {

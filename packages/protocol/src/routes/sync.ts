@@ -104,9 +104,14 @@ export const pullRoute = defineRoute({
     cursor: Opaque.nullable().default(null),
     pushMark: Opaque.nullable().default(null),
     /** For the supervisors' list of phones. */
-    device: z.object({ unsentCount: z.int32().min(0), oldestUnsentAt: Instant.nullable(),
-/** The phone's uncorrected clock. After the server's date jumps, its jobs wait for a phone to agree. */
-ownTime: Instant.optional() }).optional(),
+    device: z
+      .object({
+        unsentCount: z.int32().min(0),
+        oldestUnsentAt: Instant.nullable(),
+        /** The phone's uncorrected clock. After the server's date jumps, its jobs wait for a phone to agree. */
+        ownTime: Instant.optional(),
+      })
+      .optional(),
   }),
   response: Pull,
 })

@@ -1,6 +1,6 @@
 import { MESSAGES, Refusal, type Role } from '@venue-door/protocol'
-import { CompiledQuery } from 'kysely'
 import type { Context } from '../../context'
+import { runPrepared } from '../../db/prepared'
 import type { SessionClaims, TokenUse } from './tokens'
 
 /** Who is calling, as the database has it now. A token's own `role` and `venueId` are never believed. */
@@ -44,8 +44,7 @@ export function requireGoodStanding(standing: Pick<Caller, 'isDisabled' | 'isDev
 
 export async function lookUpCaller({ db }: Context, session: SessionClaims, credential: TokenUse): Promise<Caller> {
   const { sub: guardId, sessionId, deviceId } = session
-  const { rows } = await db.executeQuery<Standing>(CompiledQuery.raw(STANDING, [guardId, sessionId, deviceId]))
-  const [standing] = rows
+  const [standing] = await runPrepared<Standing>(db, STANDING, [guardId, sessionId, deviceId])
   if (!standing) throw signInAgain()
   const { venueId, timeZone, role, active, isDeviceRevoked } = standing
   const caller: Caller = {

@@ -44,7 +44,10 @@ export async function checkPassword(
   return account.guardId
 }
 
-export async function refreshSession(context: Context, refreshToken: string): Promise<RouteOutput<typeof refreshRoute>> {
+export async function refreshSession(
+  context: Context,
+  refreshToken: string,
+): Promise<RouteOutput<typeof refreshRoute>> {
   const { guardId, session } = await identifyCaller(context, refreshToken, ['refresh'])
   const guard = await readGuard(context.db, guardId)
   return { accessToken: await signToken(context, 'access', guard, session), guard, serverTime: context.now() }

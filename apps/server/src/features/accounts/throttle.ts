@@ -11,7 +11,10 @@ export const FAILURES_KEPT_MS = DAY_MS
 const keyOf = (...parts: string[]): string => createHash('sha256').update(parts.join('\n')).digest('base64url')
 
 export async function forgetFailures({ db }: Pick<Context, 'db'>, email: string): Promise<void> {
-  await db.deleteFrom('loginFailures').where('key', 'like', `${keyOf(email).replaceAll('_', '\\_')}%`).execute()
+  await db
+    .deleteFrom('loginFailures')
+    .where('key', 'like', `${keyOf(email).replaceAll('_', '\\_')}%`)
+    .execute()
 }
 
 async function attempt(context: Context, email: string, address: string, check: () => Promise<boolean>) {

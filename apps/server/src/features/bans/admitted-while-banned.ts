@@ -1,7 +1,8 @@
 /** A door that was offline can admit someone whom another has just banned. Whichever arrives second finds the first. */
 import type { BanRecord } from '@venue-door/protocol'
 import { type Calendar, hasEnded, idNumberKey, localDate, matchBan, tradingNight } from '@venue-door/rules'
-import { CompiledQuery, sql } from 'kysely'
+import { sql } from 'kysely'
+import { runPrepared } from '../../db/prepared'
 import type { EntryRow } from '../../db/tables/door'
 import type { VenueWrite } from '../venue/write-venue'
 import { IS_LIVE_SQL } from './queries'
@@ -31,7 +32,7 @@ export async function markIfBanned({ db, venueId, calendar }: VenueWrite, entrie
   const admitted = entries.filter(({ outcome }) => outcome === 'allowed')
   if (admitted.length === 0) return entries
   const keys = [admitted.map(({ dob }) => dob), admitted.map(({ idKey }) => idKey)]
-  const { rows: bans } = await db.executeQuery<BanRecord>(CompiledQuery.raw(CANDIDATES, [venueId, ...keys]))
+  const bans = await runPrepared<BanRecord>(db, CANDIDATES, [venueId, ...keys])
   return entries.map((entry) =>
     bans.some((ban) => wasAdmittedDespite(ban, entry, calendar)) ? { ...entry, marks: [...entry.marks, MARK] } : entry,
   )

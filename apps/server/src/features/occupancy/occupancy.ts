@@ -1,6 +1,6 @@
 import type { CounterEvent } from '@venue-door/protocol'
 import { foldOccupancy, inOrderOfHappening, stepOccupancy } from '@venue-door/rules'
-import { CompiledQuery } from 'kysely'
+import { runPrepared } from '../../db/prepared'
 import type { Db, Tables } from '../../db/tables'
 import { afterPosition, type PullSource } from '../sync/pull-source'
 import type { VenueWrite } from '../venue/write-venue'
@@ -10,7 +10,7 @@ type NightOccupancy = Tables['nightOccupancy']
 const CACHED = 'select * from night_occupancy where venue_id = $1 and night = $2'
 
 async function readCached(db: Db, venueId: string, night: string): Promise<NightOccupancy | undefined> {
-  return (await db.executeQuery<NightOccupancy>(CompiledQuery.raw(CACHED, [venueId, night]))).rows[0]
+  return (await runPrepared<NightOccupancy>(db, CACHED, [venueId, night]))[0]
 }
 
 export async function occupancyOn(db: Db, venueId: string, night: string): Promise<number> {
@@ -30,7 +30,7 @@ export async function refoldNight(
     .where('night', '=', night)
     .execute()
   const events = [...stored, ...unstored]
-  const lastAt = events.reduce((latest, { at }) => (at > latest ? at : latest), new Date(0).toISOString())
+  const lastAt = new Date(events.reduce((latestMs, { at }) => Math.max(latestMs, Date.parse(at)), 0)).toISOString()
   return { venueId, night, inside: foldOccupancy(events), lastAt }
 }
 

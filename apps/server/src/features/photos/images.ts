@@ -23,7 +23,12 @@ export async function toCleanJpeg(bytes: Uint8Array): Promise<Buffer> {
   if (width * height > LIMITS.photoPixels) {
     throw new Refusal('too_large', `That photo is over the limit of ${LIMITS.photoPixels / 1e6} megapixels`)
   }
-  return image.rotate().resize(within(LONGEST_SIDE_PX)).jpeg({ quality: 85, optimiseCoding: false }).toBuffer().catch(notAnImage)
+  return image
+    .rotate()
+    .resize(within(LONGEST_SIDE_PX))
+    .jpeg({ quality: 85, optimiseCoding: false })
+    .toBuffer()
+    .catch(notAnImage)
 }
 
 export function toThumbnail(jpeg: Uint8Array): Promise<Buffer> {

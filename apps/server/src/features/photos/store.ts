@@ -56,7 +56,11 @@ export async function storeServerPhoto(
  * The caller clears the record's own fields in the same write. The files go before the commit, so a crash leaves rows
  * that the next try will find, and never a file that no row knows of.
  */
-export async function removePhotos(context: Context, { db, venueId }: VenueWrite, paths: readonly string[]): Promise<void> {
+export async function removePhotos(
+  context: Context,
+  { db, venueId }: VenueWrite,
+  paths: readonly string[],
+): Promise<void> {
   const removed = await db
     .updateTable('photos')
     .set({ status: 'removed' })

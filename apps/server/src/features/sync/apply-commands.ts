@@ -1,8 +1,8 @@
 import { type Command, type CommandType, LIMITS, Refusal } from '@venue-door/protocol'
 import { tradingNight } from '@venue-door/rules'
-import { CompiledQuery } from 'kysely'
 import type { Context } from '../../context'
 import { isDataError, sqlState } from '../../db/errors'
+import { runPrepared } from '../../db/prepared'
 import { type VenueWrite, writeVenue } from '../venue/write-venue'
 import type { Author } from './author'
 import type { Arrival, CommandHandler } from './command-handler'
@@ -38,8 +38,8 @@ const ADD_RECEIPTS = `
 /** Writes the receipts, and returns the commands that had none. */
 async function takeNew({ db, venueId }: VenueWrite, { marks }: Author, commands: Command[]): Promise<Command[]> {
   const columns = [commands.map(({ localId }) => localId), commands.map(({ type }) => type)]
-  const added = await db.executeQuery<{ localId: string }>(CompiledQuery.raw(ADD_RECEIPTS, [venueId, marks, ...columns]))
-  if (added.rows.length === commands.length) return commands
+  const added = await runPrepared<{ localId: string }>(db, ADD_RECEIPTS, [venueId, marks, ...columns])
+  if (added.length === commands.length) return commands
 
   const receipts = await db
     .selectFrom('receipts')
@@ -51,7 +51,7 @@ async function takeNew({ db, venueId }: VenueWrite, { marks }: Author, commands:
   if (commands.some(({ localId, type }) => typeOf.get(localId) !== type)) {
     throw new Refusal('conflict', 'Another kind of command already has this localId')
   }
-  const newIds = new Set(added.rows.map(({ localId }) => localId))
+  const newIds = new Set(added.map(({ localId }) => localId))
   return commands.filter(({ localId }) => newIds.delete(localId))
 }
 

@@ -22,7 +22,8 @@ export function toPushMark(point: Point): string {
 /** `lost`: the database has gone back to before it. `unknown`: it is another venue's, or too old to tell. */
 export async function fateOf(db: Db, head: Point, point: Point | null): Promise<'kept' | 'lost' | 'unknown'> {
   if (point?.venueId !== head.venueId) return 'unknown'
-  if (point.version >= head.version) return point.version === head.version && point.stamp === head.stamp ? 'kept' : 'lost'
+  if (point.version >= head.version)
+    return point.version === head.version && point.stamp === head.stamp ? 'kept' : 'lost'
   const noted = await db
     .selectFrom('venueVersions')
     .select('stamp')

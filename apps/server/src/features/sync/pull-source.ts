@@ -31,10 +31,7 @@ export function afterPosition<Schema, Table extends keyof Schema, Row>(
   { venueId, position: { version, id } }: PullScope,
 ): SelectQueryBuilder<Schema, Table, Row> {
   const isLater = id ? sql`(version, id) > (${version}, ${id})` : sql`version > ${version}`
-  return query
-    .where(sql<boolean>`venue_id = ${venueId} and ${isLater}`)
-    .orderBy(sql`version, id`)
-    .limit(ROWS_PER_PULL)
+  return query.where(sql<boolean>`venue_id = ${venueId} and ${isLater}`).orderBy(sql`version, id`).limit(ROWS_PER_PULL)
 }
 
 /** For rows that leave phones in a way that their source cannot see: really deleted, or moved to an old night. */

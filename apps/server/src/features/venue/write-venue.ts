@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { Calendar } from '@venue-door/rules'
-import { CompiledQuery } from 'kysely'
 import type { Context } from '../../context'
+import { runPrepared } from '../../db/prepared'
 import type { Db } from '../../db/tables'
 import type { VenueRow } from '../../db/tables/venues'
 import { venueCalendar } from './calendar'
@@ -25,8 +25,7 @@ const NEXT_VERSION = `
 /** For a transaction that is already open. Its owner nudges after the commit. */
 export async function beginVenueWrite(context: Context, db: Db, venueId: string): Promise<VenueWrite> {
   const stamp = randomUUID().slice(-12)
-  const { rows } = await db.executeQuery<VenueRow>(CompiledQuery.raw(NEXT_VERSION, [venueId, stamp, context.now()]))
-  const [venue] = rows
+  const [venue] = await runPrepared<VenueRow>(db, NEXT_VERSION, [venueId, stamp, context.now()])
   if (!venue) throw new Error('No such venue')
   const now = context.now()
   return { db, venueId, venue, version: venue.version, now, calendar: venueCalendar(venue, now) }

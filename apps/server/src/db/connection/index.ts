@@ -1,0 +1,3 @@
+export type { Database } from './database'
+export { openMemoryDatabase } from './embedded'
+export { openPostgres } from './postgres'
