@@ -7,8 +7,10 @@ import { selectPhotos } from './rows'
 export async function visiblePaths(context: Context, caller: Caller, paths: readonly string[]): Promise<Set<string>> {
   const stored = await selectPhotos(context.db, paths)
     .leftJoin('entries', 'entries.id', 'photos.recordId')
-    .leftJoin('bans', 'bans.id', 'photos.recordId')
-    .leftJoin('inspections', 'inspections.id', 'photos.recordId')
+    .leftJoin('bans', (join) => join.onRef('bans.id', '=', 'photos.recordId').on('photos.kind', '=', 'bans'))
+    .leftJoin('inspections', (join) =>
+      join.onRef('inspections.id', '=', 'photos.recordId').on('photos.kind', '=', 'inspections'),
+    )
     .select((row) => ['entries.night', row.fn.coalesce('bans.deletedAt', 'inspections.deletedAt').as('deletedAt')])
     .where('photos.venueId', '=', caller.venueId)
     .where('photos.status', '=', 'stored')

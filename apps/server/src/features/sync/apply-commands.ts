@@ -4,7 +4,7 @@ import type { Context } from '../../context'
 import { isDataError, sqlState } from '../../db/errors'
 import { runPrepared } from '../../db/prepared'
 import { type VenueWrite, writeVenue } from '../venue/write-venue'
-import type { Author } from './author'
+import { type Author, requireMaySend } from './author'
 import type { Arrival, CommandHandler } from './command-handler'
 import { type Point, pointOf } from './history'
 
@@ -68,6 +68,7 @@ function applyTogether({ context, handlers, venueId, author }: Batch, commands: 
   return writeVenue(context, venueId, async (write) => {
     const runs: { handler: CommandHandler; arrivals: Arrival[] }[] = []
     for (const [index, command] of (await takeNew(write, author, commands)).entries()) {
+      requireMaySend(author, command.type)
       const handler = handlers[command.type]
       if (runs.at(-1)?.handler !== handler) runs.push({ handler, arrivals: [] })
       runs.at(-1)?.arrivals.push(arrive(write, author, command, index))

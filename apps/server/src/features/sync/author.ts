@@ -1,6 +1,6 @@
-import { type Mark, MESSAGES, Refusal } from '@venue-door/protocol'
+import { COMMAND_ACCESS, type CommandType, type Mark, MESSAGES, Refusal } from '@venue-door/protocol'
 import type { Db } from '../../db/tables'
-import type { Caller } from '../accounts/caller'
+import { type Caller, requireGoodStanding } from '../accounts/caller'
 
 /** Whose records a push or an upload carries. */
 export interface Author {
@@ -9,6 +9,16 @@ export interface Author {
   isSupervisor: boolean
   /** What a supervisor should know about how the records arrived. */
   marks: Mark[]
+}
+
+export function requireMaySend({ isSupervisor, marks }: Author, type: CommandType): void {
+  const access = COMMAND_ACCESS[type]
+  if (access === 'uploader') return
+  requireGoodStanding({
+    isDisabled: marks.includes('guard_disabled'),
+    isDeviceRevoked: marks.includes('device_revoked'),
+  })
+  if (access === 'supervisor' && !isSupervisor) throw new Refusal('forbidden', MESSAGES.forbidden)
 }
 
 export async function authorOf(db: Db, caller: Caller, onBehalfOf: string | undefined): Promise<Author> {

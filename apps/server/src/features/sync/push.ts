@@ -1,24 +1,14 @@
-import { COMMAND_ACCESS, type Command, MESSAGES, parseCommand, type RouteOutput } from '@venue-door/protocol'
+import { type Command, parseCommand, type RouteOutput } from '@venue-door/protocol'
 import type { PushResult, pushRoute } from '@venue-door/protocol/routes/sync'
 import type { Call } from '../../http/route'
 import { readVenueRow } from '../venue/queries'
 import { applyCommands, type Handlers } from './apply-commands'
-import { type Author, authorOf } from './author'
+import { authorOf } from './author'
 import { isPushLost, pointOf, toPushMark } from './history'
 
-function whyNotAllowed({ type }: Command, { isSupervisor, marks }: Author): string | null {
-  const access = COMMAND_ACCESS[type]
-  if (access === 'uploader') return null
-  if (marks.includes('guard_disabled')) return MESSAGES.accountDisabled
-  if (marks.includes('device_revoked')) return MESSAGES.deviceRevoked
-  return access === 'supervisor' && !isSupervisor ? MESSAGES.forbidden : null
-}
-
-function admit(sent: unknown, author: Author): { localId: string; command?: Command; problem?: string } {
+function read(sent: unknown): { localId: string; command?: Command; problem?: string } {
   const { localId } = (sent ?? {}) as { localId?: unknown }
-  const parsed = parseCommand(sent)
-  const problem = 'command' in parsed ? whyNotAllowed(parsed.command, author) : null
-  return { localId: typeof localId === 'string' ? localId : '', ...(problem ? { problem } : parsed) }
+  return { localId: typeof localId === 'string' ? localId : '', ...parseCommand(sent) }
 }
 
 export async function push(
@@ -28,11 +18,11 @@ export async function push(
   const { db } = context
   const { venueId } = caller
   const author = await authorOf(db, caller, body.onBehalfOf)
-  const admitted = body.commands.map((sent) => admit(sent, author))
-  const commands = admitted.flatMap(({ command }) => command ?? [])
+  const sent = body.commands.map(read)
+  const commands = sent.flatMap(({ command }) => command ?? [])
   const { problems, point } = await applyCommands({ context, handlers, venueId, author }, commands)
 
-  const results = admitted.map(({ localId, command, problem }): PushResult => {
+  const results = sent.map(({ localId, command, problem }): PushResult => {
     const message = command ? problems.get(command) : problem
     return message === undefined ? { localId, status: 'applied' } : { localId, status: 'refused', message }
   })
