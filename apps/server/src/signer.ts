@@ -9,11 +9,16 @@ export interface Signer {
   verify<Claims>(audiences: string[], token: string): Promise<(Claims & { aud: string }) | null>
 }
 
+const VERIFIED_TOKENS_KEPT = 2_000
+
 export async function createSigner(secret: Uint8Array, clock: Clock): Promise<Signer> {
   const key = await webcrypto.subtle.importKey('raw', secret, { name: 'HMAC', hash: 'SHA-256' }, false, [
     'sign',
     'verify',
   ])
+  // A phone sends one token for minutes on end, and each signature check waits for a thread that photos keep busy.
+  const verified = new Map<string, JWTPayload>()
+
   return {
     sign: (audience, claims, lifetimeMs) =>
       new SignJWT(claims as JWTPayload)
@@ -24,9 +29,15 @@ export async function createSigner(secret: Uint8Array, clock: Clock): Promise<Si
         .sign(key),
 
     async verify<Claims>(audience: string[], token: string) {
+      const currentDate = new Date(clock.nowMs())
+      const known = verified.get(token)
+      if (known && audience.includes(String(known.aud)) && Number(known.exp) * 1_000 > currentDate.getTime()) {
+        return known as Claims & { aud: string }
+      }
       try {
-        const currentDate = new Date(clock.nowMs())
         const { payload } = await jwtVerify(token, key, { audience, currentDate, algorithms: ['HS256'] })
+        if (verified.size >= VERIFIED_TOKENS_KEPT) verified.clear()
+        verified.set(token, payload)
         return payload as Claims & { aud: string }
       } catch (error) {
         if (error instanceof errors.JOSEError) return null

@@ -13,7 +13,9 @@ function snakeCase(name: string): string {
 }
 
 function toColumns(row: object): object {
-  return Object.fromEntries(Object.entries(row).map(([name, value]) => [snakeCase(name), value]))
+  const columns: Record<string, unknown> = {}
+  for (const name in row) columns[snakeCase(name)] = row[name as keyof object]
+  return columns
 }
 
 /** Tables whose rows replace an earlier one. */

@@ -26,11 +26,13 @@ export async function serveWebApp(app: FastifyInstance, webDir: string | undefin
       method: ['GET', 'HEAD'],
       url: '/*',
       config: { access: 'public' },
-      handler: (request, reply) => reply.sendFile(encodeURI(request.params['*']) || 'index.html'),
+      handler(request, reply) {
+        reply.sendFile(encodeURI(request.params['*']) || 'index.html')
+      },
     })
   }
   app.setNotFoundHandler((request, reply) => {
-    if (webDir && isNavigation(request)) return reply.code(200).sendFile('index.html')
-    throw new Refusal('not_found', 'There is nothing at this address')
+    if (!webDir || !isNavigation(request)) throw new Refusal('not_found', 'There is nothing at this address')
+    reply.code(200).sendFile('index.html')
   })
 }

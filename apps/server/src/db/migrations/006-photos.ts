@@ -1,10 +1,10 @@
 export const photos = [
   `create table photos (
     path text collate "C" primary key,
-    venue_id uuid not null references venues,
+    venue_id uuid not null,
     kind text not null,
     record_id uuid not null,
-    guard_id uuid not null references guards,
+    guard_id uuid not null,
     status text not null check (status in ('pending', 'stored', 'removed')),
     created_at timestamptz not null
   )`,

@@ -1,6 +1,14 @@
 /** A door that was offline can admit someone whom another has just banned. Whichever arrives second finds the first. */
 import type { BanRecord } from '@venue-door/protocol'
-import { type Calendar, hasEnded, idNumberKey, localDate, matchBan, tradingNight } from '@venue-door/rules'
+import {
+  type BanFacts,
+  type Calendar,
+  hasEnded,
+  idNumberKey,
+  localDate,
+  matchBan,
+  tradingNight,
+} from '@venue-door/rules'
 import { sql } from 'kysely'
 import { runPrepared } from '../../db/prepared'
 import type { EntryRow } from '../../db/tables/door'
@@ -9,12 +17,15 @@ import { IS_LIVE_SQL } from './queries'
 
 const MARK = 'admitted_while_banned'
 
-const CANDIDATES = `
-  select * from bans where venue_id = $1 and patron_dob = any($2::date[]) and ${IS_LIVE_SQL}
-  union all
-  select * from bans where venue_id = $1 and id_key = any($3::text[]) and ${IS_LIVE_SQL}`
+const FACTS = 'kind, status, patron_name, patron_dob, id_number, starts_at, ends_at, clearances, created_at'
+type Ban = BanFacts & Pick<BanRecord, 'createdAt'>
 
-function wasAdmittedDespite(ban: BanRecord, entry: EntryRow, calendar: Calendar): boolean {
+const CANDIDATES = `
+  select ${FACTS} from bans where venue_id = $1 and patron_dob = any($2::date[]) and ${IS_LIVE_SQL}
+  union all
+  select ${FACTS} from bans where venue_id = $1 and id_key = any($3::text[]) and ${IS_LIVE_SQL}`
+
+function wasAdmittedDespite(ban: Ban, entry: EntryRow, calendar: Calendar): boolean {
   // A request that the guard saw and confirmed is already before supervisors, as an override.
   const wasUnseenRequest = ban.createdAt <= entry.at && !entry.flags.includes('pending_ban')
   return (
@@ -32,7 +43,7 @@ export async function markIfBanned({ db, venueId, calendar }: VenueWrite, entrie
   const admitted = entries.filter(({ outcome }) => outcome === 'allowed')
   if (admitted.length === 0) return entries
   const keys = [admitted.map(({ dob }) => dob), admitted.map(({ idKey }) => idKey)]
-  const bans = await runPrepared<BanRecord>(db, CANDIDATES, [venueId, ...keys])
+  const bans = await runPrepared<Ban>(db, CANDIDATES, [venueId, ...keys])
   return entries.map((entry) =>
     bans.some((ban) => wasAdmittedDespite(ban, entry, calendar)) ? { ...entry, marks: [...entry.marks, MARK] } : entry,
   )

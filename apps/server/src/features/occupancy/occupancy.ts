@@ -6,11 +6,12 @@ import { afterPosition, type PullSource } from '../sync/pull-source'
 import type { VenueWrite } from '../venue/write-venue'
 
 type NightOccupancy = Tables['nightOccupancy']
+type Cached = Pick<NightOccupancy, 'inside' | 'lastAt'>
 
-const CACHED = 'select * from night_occupancy where venue_id = $1 and night = $2'
+const CACHED = 'select inside, last_at from night_occupancy where venue_id = $1 and night = $2'
 
-async function readCached(db: Db, venueId: string, night: string): Promise<NightOccupancy | undefined> {
-  return (await runPrepared<NightOccupancy>(db, CACHED, [venueId, night]))[0]
+async function readCached(db: Db, venueId: string, night: string): Promise<Cached | undefined> {
+  return (await runPrepared<Cached>(db, CACHED, [venueId, night]))[0]
 }
 
 export async function occupancyOn(db: Db, venueId: string, night: string): Promise<number> {

@@ -1,5 +1,5 @@
-import { readFile, rm, rmdir } from 'node:fs/promises'
-import { dirname, join } from 'node:path'
+import { readdir, readFile, rm, rmdir } from 'node:fs/promises'
+import { basename, dirname, join } from 'node:path'
 import { PhotoPath, Refusal } from '@venue-door/protocol'
 import type { PhotoSize } from '@venue-door/protocol/routes/photos'
 import type { Context } from '../../context'
@@ -34,7 +34,10 @@ export async function readPhotoFile(folder: Folder, path: string, size: PhotoSiz
 
 export async function removePhotoFile(folder: Folder, path: string): Promise<void> {
   const file = photoFile(folder, path)
-  await rm(file, { force: true })
+  const parent = dirname(file)
+  // A crash during an upload can leave a draft of it, under a longer name.
+  const drafts = (await readdir(parent).catch(() => [])).filter((name) => name.startsWith(`${basename(file)}.`))
+  for (const name of [basename(file), ...drafts]) await rm(join(parent, name), { force: true })
   // The record's folder goes with its last photo.
-  await rmdir(dirname(file)).catch(() => undefined)
+  await rmdir(parent).catch(() => undefined)
 }

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs'
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { dirname, join } from 'node:path'
 import { LIMITS } from '@venue-door/protocol'
 import { uploadLinksRoute } from '@venue-door/protocol/routes/photos'
@@ -84,6 +84,7 @@ test('a removed photo is gone, even for links made before', async () => {
   const pendingPath = path.replace('1.jpg', '2.jpg')
   await uploadPhoto(server, guard, path, photo)
   const [download, lateUpload] = [await downloadUrl(guard, path), await uploadUrl(guard, pendingPath)]
+  writeFileSync(`${fileOf(path)}.left-by-a-crash.tmp`, photo)
   await writeVenue(context, venueId, (write) => removePhotos(context, write, [path, pendingPath]))
   await app.inject({ method: 'PUT', url: lateUpload, payload: photo })
   expect((await app.inject(download)).statusCode).toBe(404)
