@@ -13,6 +13,8 @@ const DEBIAN_ROOT = '/usr/lib/postgresql'
 
 export interface Postgres {
   url: string
+  /** As after a crash: connections are cut, and the log is replayed. */
+  restart(): Promise<void>
   stop(): Promise<void>
 }
 
@@ -54,6 +56,9 @@ export async function startPostgres(): Promise<Postgres> {
   await call('pg_ctl', '--log=log', '--wait', '-o', `-h 127.0.0.1 -p ${port} -k ''`, 'start')
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    async restart() {
+      await call('pg_ctl', '--log=log', '--mode=immediate', '--wait', 'restart')
+    },
     async stop() {
       await call('pg_ctl', '--mode=immediate', '--wait', 'stop')
       await rm(folder, { recursive: true })

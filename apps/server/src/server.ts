@@ -6,6 +6,7 @@ import type { Database } from './db/connection'
 import { migrate } from './db/migrate'
 import type { Feature } from './feature'
 import { createFeatures } from './features'
+import type { BackupSettings } from './features/backups/nightly'
 import { startNudges } from './features/sync/nudges'
 import { createApp, type HttpOptions } from './http/app'
 import { createScheduler } from './jobs/scheduler'
@@ -27,6 +28,7 @@ export interface ServerOptions extends HttpOptions {
   schedulesJobs?: boolean
   /** What opens the nightly backups, for the first venue's set-up to show. */
   recoveryKey?: () => Promise<string | null>
+  backups?: BackupSettings
   /** Features that depend on how the server was started. */
   features?: readonly Feature[]
 }

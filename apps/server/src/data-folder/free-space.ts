@@ -1,7 +1,7 @@
 import { statfs } from 'node:fs/promises'
 
 /** Kept free for the database, which must never meet a full disk. */
-const RESERVE_BYTES = 200 * 1024 * 1024
+export const RESERVE_BYTES = 200 * 1024 * 1024
 
 export async function freeBytes(folder: string): Promise<number> {
   const { bavail, bsize } = await statfs(folder)

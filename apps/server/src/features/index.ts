@@ -1,6 +1,7 @@
 import type { Feature } from '../feature'
 import type { ServerOptions } from '../server'
 import { accounts } from './accounts'
+import { backups } from './backups'
 import { bans } from './bans'
 import { diagnostics } from './diagnostics'
 import { entries } from './entries'
@@ -13,6 +14,7 @@ import { venue } from './venue'
 export function createFeatures(options: ServerOptions): Feature[] {
   const features = [
     accounts(options.recoveryKey),
+    backups(options.backups),
     bans,
     diagnostics,
     entries,

@@ -1,4 +1,4 @@
-import type { PostgresPoolClient } from 'kysely'
+import { type PostgresPoolClient, sql } from 'kysely'
 import pg from 'pg'
 import { statementName } from '../prepared'
 import { type Database, kyselyOn, PARSERS } from './database'
@@ -50,4 +50,20 @@ export function openPostgres(url: string): Database {
 
   const db = kyselyOn({ connect, end: () => pool.end() })
   return { db, listen: (...listener) => listen(config, ...listener), close: () => db.destroy() }
+}
+
+/** Fails at once, with the cause, where the server cannot be used. The URL is never quoted: it holds a password. */
+export async function connectToPostgres(url: string): Promise<Database> {
+  if (!/^postgres(ql)?:\/\//.test(url))
+    throw new Error('DATABASE_URL must look like postgres://user:password@host/name')
+  const database = openPostgres(url)
+  try {
+    const { rows } = await sql<{ name: string }>`select current_setting('server_encoding') as name`.execute(database.db)
+    if (rows[0]?.name !== 'UTF8') throw new Error(`its encoding is ${rows[0]?.name}, and names need UTF8`)
+    return database
+  } catch (error) {
+    await database.close()
+    const { message, code } = error as NodeJS.ErrnoException
+    throw new Error(`The database at DATABASE_URL cannot be used: ${message || code}`)
+  }
 }
