@@ -11,15 +11,12 @@ const running = new Set<ChildProcess>()
 
 export interface CliOptions {
   env?: Record<string, string | undefined>
-  /** A program and its arguments, to run Node under. */
-  wrapper?: string[]
   nodeOptions?: string[]
 }
 
-export function startCli(args: string[], { env, wrapper = [], nodeOptions = [] }: CliOptions = {}) {
-  const node = [process.execPath, '--import', 'tsx', ...nodeOptions, 'apps/server/src/cli.ts']
-  const [program = '', ...rest] = [...wrapper, ...node, ...args]
-  const child = spawn(program, rest, {
+export function startCli(args: string[], { env, nodeOptions = [] }: CliOptions = {}) {
+  const node = ['--import', 'tsx', ...nodeOptions, 'apps/server/src/cli.ts']
+  const child = spawn(process.execPath, [...node, ...args], {
     cwd: ROOT,
     env: { ...process.env, DATABASE_URL: '', BACKUP_PASSPHRASE: '', ...env },
   })

@@ -72,6 +72,8 @@ async function stage(
     // The migrator cannot run inside one of Kysely's transactions. Closing the database rolls this one back.
     await sql`begin`.execute(db)
     const photoCount = await loadBackup({ db, dataDir: staging }, manifest, files)
+    // Jobs that were running when the backup was taken have no runner now.
+    await db.deleteFrom('jobs').execute()
     const times = { takenAt: manifest.takenAt, restoredAt: options.now() }
     const venues = await markRestored(db, times)
     await writeFormat(options.dataDir, { ...newFormat(options, manifest.isDemo), isHalfRestored: true })
