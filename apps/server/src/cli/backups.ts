@@ -27,7 +27,7 @@ export async function backup(file: string, options: Options): Promise<void> {
   await runTask(locationOf(options), { task: 'snapshot' }, (archive) =>
     writeFileAtomically(file, encrypt(archive, seal)),
   )
-  console.log(`Backed up to ${file} (${((await stat(file)).size / 2 ** 20).toFixed(1)} MB).`)
+  console.log(`Backed up to ${file} (${Math.ceil((await stat(file)).size / 1e5) / 10} MB).`)
 }
 
 function describeRestore({ takenAt, restoredAt, venues, entryCount, photoCount }: Restored): string {
