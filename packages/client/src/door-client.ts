@@ -26,6 +26,17 @@ export class Unreachable extends Error {
   }
 }
 
+/** Thrown on opening a database that a later version of the app has written. Nothing in it is touched. */
+export class NewerFormat extends Error {
+  constructor(found: number, known: number) {
+    super(
+      `The records on this phone were saved by a newer version of the app (format ${found}; this one reads up to ` +
+        `${known}). Update the app: nothing has been lost`,
+    )
+    this.name = 'NewerFormat'
+  }
+}
+
 export interface SignedIn {
   status: 'signed-in'
   guard: Guard
@@ -75,6 +86,8 @@ export interface AttentionItem {
   photoPaths: string[]
   /** Later commands on the same record, which wait with it. */
   dependantCount: number
+  /** A refused photo, deletion, head count or sign-off can be given up on. A record never can. */
+  canDismiss: boolean
 }
 
 /** Synced rows with unsent ones laid over them. Each part keeps its identity until it changes. */
@@ -118,6 +131,12 @@ export interface Submission<T extends CommandType> {
   photos?: readonly (Uint8Array | null)[]
 }
 
+export interface CallOptions {
+  /** For a POST that only asks, such as scoring a frame: no push comes before it, and no pull after. */
+  changesNothing?: boolean
+  timeoutMs?: number
+}
+
 type BodyOf<R extends Route> = RouteInput<R> extends { body: infer Body } ? Omit<Body, 'deviceId'> : never
 
 export interface DoorClient {
@@ -129,6 +148,7 @@ export interface DoorClient {
   redeemCode(serverUrl: string, body: BodyOf<typeof redeemCodeRoute>): Promise<{ email: string }>
   /** Never drops or re-attributes unsent records. */
   signOut(): Promise<void>
+  /** Needs a connection. The PIN must pass `NewPin`, and is for this phone only. */
   setPin(pin: string): Promise<void>
   /** Works offline. Throws a `Refusal` for a wrong or locked PIN. */
   takeOver(guardId: string, pin: string): Promise<void>
@@ -141,17 +161,20 @@ export interface DoorClient {
   assess(patron: Patron): Assessment<BanRecord, PatronEntry>
   /**
    * Saves a command and its photos in one local transaction, and never waits for the network. The client adds the
-   * marks that it knows of. Invalid data throws a `Refusal`; a `localId` that was already saved changes nothing.
+   * marks that it knows of, and counts the photos itself. Invalid data throws a `Refusal`; a `localId` that was already
+   * saved changes nothing.
    */
   submit<T extends CommandType>(submission: Submission<T>): Promise<void>
   /** Sends a "Needs attention" item again; a supervisor sends a stranded one on its author's behalf. */
   retry(localId: string): Promise<void>
+  /** Gives up on an item that `canDismiss`. For its author or a supervisor. */
+  dismiss(localId: string): Promise<void>
   /** Pushes, pulls and uploads now, as on reconnection. It resolves when each has been tried, and never rejects. */
   syncNow(): Promise<void>
 
   /** A call that needs a connection. After one that writes, the view is up to date by the time it resolves. */
-  call<R extends Route>(route: R, input: RouteInput<R>): Promise<RouteOutput<R>>
-  /** From the outbox, the cache or the server; `null` where none of them has it. */
+  call<R extends Route>(route: R, input: RouteInput<R>, options?: CallOptions): Promise<RouteOutput<R>>
+  /** From the outbox, the cache or the server; `null` where none of them has it. Offline, the size may differ. */
   loadPhoto(path: string, size: PhotoSize): Promise<Uint8Array | null>
   /** Queues a report made of safe fields only. */
   reportError(kind: ErrorReport['kind'], error: unknown): void

@@ -1,2 +1,3 @@
 export * from './door-client'
+export { openDoorClient } from './open-door-client'
 export type * from './ports'
