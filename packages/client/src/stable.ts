@@ -1,7 +1,9 @@
 /** Screens redraw when a value's identity changes, so these keep it until the value itself does. */
 
 /** Remembers its last result, for as long as it is given the very same arguments. */
-export function memoised<Args extends unknown[], Result>(compute: (...args: Args) => Result): (...args: Args) => Result {
+export function memoised<Args extends unknown[], Result>(
+  compute: (...args: Args) => Result,
+): (...args: Args) => Result {
   let last: { args: Args; result: Result } | undefined
   return (...args) => {
     if (!last || args.some((arg, index) => arg !== last?.args[index])) last = { args, result: compute(...args) }

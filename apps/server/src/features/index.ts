@@ -9,6 +9,7 @@ import { incidents } from './incidents'
 import { inspections } from './inspections'
 import { photos } from './photos'
 import { sync } from './sync'
+import { takeover } from './takeover'
 import { venue } from './venue'
 
 export function createFeatures(options: ServerOptions): Feature[] {
@@ -21,6 +22,7 @@ export function createFeatures(options: ServerOptions): Feature[] {
     incidents,
     inspections,
     photos,
+    takeover,
     venue,
     ...(options.features ?? []),
   ]

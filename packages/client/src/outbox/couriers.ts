@@ -43,7 +43,11 @@ export class Couriers {
     if (this.stranded.has(authorId)) this.setStranded(authorId, null)
   }
 
-  async call<R extends UploaderRoute>(authorId: string, route: R, body: RouteInput<R>['body']): Promise<RouteOutput<R>> {
+  async call<R extends UploaderRoute>(
+    authorId: string,
+    route: R,
+    body: RouteInput<R>['body'],
+  ): Promise<RouteOutput<R>> {
     const supervisor = this.supervisorFor(authorId)
     try {
       if (supervisor) return await supervisor.call(route, { body: { ...body, onBehalfOf: authorId } } as RouteInput<R>)

@@ -68,7 +68,12 @@ export class Accounts {
     await site.saveToken('takeover', guard.id, reply.takeoverToken)
     await this.device.db.write((tx) => {
       const { members } = site.state
-      const member = { guard, signedInAt: reply.serverTime, pinCheck: members[guard.id]?.pinCheck ?? null, wrongPins: 0 }
+      const member = {
+        guard,
+        signedInAt: reply.serverTime,
+        pinCheck: members[guard.id]?.pinCheck ?? null,
+        wrongPins: 0,
+      }
       return site.save(tx, { members: { ...members, [guard.id]: member } })
     }, 'urgent')
     await this.begin(site, guard.id, { ...NO_CREDENTIALS, accessToken, refreshToken })
@@ -175,7 +180,11 @@ export class Accounts {
       const { session } = this
       if (this.device.isClosed) return
       if (!session) return secrets.remove(SESSION_KEY)
-      const saved: SavedSession = { siteId: session.site.id, guardId: session.guardId, credentials: session.credentials }
+      const saved: SavedSession = {
+        siteId: session.site.id,
+        guardId: session.guardId,
+        credentials: session.credentials,
+      }
       return secrets.set(SESSION_KEY, JSON.stringify(saved))
     }
     this.lastSave = this.lastSave.then(save, save)

@@ -27,7 +27,8 @@ export const EFFECTS: { [Name in CollectionName]: Effect<RecordOf<Name>> } = {
   entries: (row, command, origin) => row ?? (command.type === 'entry.record' ? newEntry(command, origin()) : undefined),
 
   counterEvents(row, command, origin) {
-    const counts = command.type === 'entry.record' || command.type === 'counter.change' || command.type === 'counter.set'
+    const counts =
+      command.type === 'entry.record' || command.type === 'counter.change' || command.type === 'counter.set'
     return row ?? (counts ? (newCounterEvent(command, origin()) ?? undefined) : undefined)
   },
 

@@ -1,6 +1,6 @@
 import type { BanRecord, Origin, PatronEntry } from '@venue-door/protocol'
 import { COLLECTION_NAMES, type CollectionName, type Pull, type RecordOf } from '@venue-door/protocol/routes/sync'
-import { type BanIndex, type EntryIndex, indexBans, indexEntries } from '@venue-door/rules'
+import { indexBans, indexEntries } from '@venue-door/rules'
 import type { OutboxItem } from '../outbox/item'
 import type { Outbox } from '../outbox/outbox'
 import { type Database, runForAll, type Transaction } from '../store/database'
@@ -21,14 +21,15 @@ const LOAD = `
   from records not indexed where site_id = ?`
 
 const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0)
-const newestHappening: Order<{ at: string; sequence: number }> = (a, b) => compare(b.at, a.at) || b.sequence - a.sequence
+const newestHappening: Order<{ at: string; sequence: number }> = (a, b) =>
+  compare(b.at, a.at) || b.sequence - a.sequence
 const newestCreated: Order<{ createdAt: string; id: string }> = (a, b) =>
   compare(b.createdAt, a.createdAt) || compare(a.id, b.id)
 
 /** The phone's copy of one venue's records, on disk and in memory. */
 export class Replica {
-  readonly banIndex: BanIndex<BanRecord> = indexBans([])
-  readonly entryIndex: EntryIndex<PatronEntry> = indexEntries([])
+  readonly banIndex = indexBans<BanRecord>([])
+  readonly entryIndex = indexEntries<PatronEntry>([])
   readonly collections: Collections
 
   constructor(

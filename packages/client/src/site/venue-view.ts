@@ -35,7 +35,8 @@ export function venueViewOf(collections: Collections): ViewMaker {
       .reduceRight(stepOccupancy, serversCount ?? 0),
   )
   const unsentIdsOf = memoised(
-    (items: readonly OutboxItem[]) => new Set(items.filter((item) => !isSent(item)).map((item) => item.command.localId)),
+    (items: readonly OutboxItem[]) =>
+      new Set(items.filter((item) => !isSent(item)).map((item) => item.command.localId)),
   )
 
   let last: VenueView | null = null

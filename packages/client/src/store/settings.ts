@@ -16,6 +16,10 @@ export async function readSettings(db: Database): Promise<Partial<Settings>> {
   return Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]))
 }
 
-export function saveSetting<Key extends keyof Settings>(tx: Transaction, key: Key, value: Settings[Key]): Promise<void> {
+export function saveSetting<Key extends keyof Settings>(
+  tx: Transaction,
+  key: Key,
+  value: Settings[Key],
+): Promise<void> {
   return tx.run('insert or replace into settings values (?, ?)', [key, JSON.stringify(value)])
 }

@@ -13,6 +13,8 @@ export const Session = z.object({
   refreshToken: z.string(),
   /** Tied to this guard and phone. It only uploads, and outlives sign-out. */
   uploadToken: z.string(),
+  /** Also tied to both, and outlives sign-out. With the guard's PIN it signs in, and alone it does nothing. */
+  takeoverToken: z.string(),
   guard: Guard,
   serverTime: z.string(),
 })

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { Id, Instant } from '../fields'
 import { LIMITS } from '../limits'
-import { BanRecord, CounterEvent, Guard, Incident, Inspection, PatronEntry, Venue } from '../records'
+import { BanRecord, CounterEvent, Guard, Incident, Inspection, Mark, PatronEntry, Venue } from '../records'
 import { defineRoute } from '../route'
 
 /**
@@ -52,6 +52,8 @@ export const pushRoute = defineRoute({
     version: z.number(),
     /** Sent back with the next pull, so that a server that has since lost this push can tell. */
     pushMark: z.string(),
+    /** What this sender's records are marked with. It tells a signed-out phone that it has been revoked. */
+    marks: z.array(Mark),
   }),
 })
 

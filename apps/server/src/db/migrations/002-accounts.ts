@@ -33,6 +33,13 @@ export const accounts = [
   )`,
   'create table ended_sessions (id uuid primary key, ended_at timestamptz not null)',
   'create table login_failures (key text primary key, count integer not null, last_at timestamptz not null)',
+  `create table pins (
+    guard_id uuid not null references guards,
+    device_id text not null,
+    pin_hash text not null,
+    primary key (guard_id, device_id)
+  )`,
+  'create table pin_tries (token_id uuid primary key, count integer not null, first_at timestamptz not null)',
   `create table devices (
     venue_id uuid not null references venues,
     id text not null,

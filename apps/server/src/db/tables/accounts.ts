@@ -18,6 +18,9 @@ export interface AccountTables {
   }
   endedSessions: { id: string; endedAt: string }
   loginFailures: { key: string; count: number; lastAt: string }
+  pins: { guardId: string; deviceId: string; pinHash: string }
+  /** Since the last right PIN, for each takeover token. */
+  pinTries: { tokenId: string; count: number; firstAt: string }
   devices: {
     venueId: string
     id: string

@@ -5,10 +5,16 @@
 import { randomUUID } from 'node:crypto'
 import type { Guard } from '@venue-door/protocol'
 import type { Session } from '@venue-door/protocol/routes/auth'
+import { TAKEOVER_DAYS } from '@venue-door/protocol/routes/takeover'
 import { DAY_MS, MINUTE_MS } from '@venue-door/rules'
 import type { Context } from '../../context'
 
-export const TOKEN_LIFETIME_MS = { access: 15 * MINUTE_MS, refresh: 180 * DAY_MS, upload: 365 * DAY_MS } as const
+export const TOKEN_LIFETIME_MS = {
+  access: 15 * MINUTE_MS,
+  refresh: 180 * DAY_MS,
+  upload: 365 * DAY_MS,
+  takeover: TAKEOVER_DAYS * DAY_MS,
+} as const
 export type TokenUse = keyof typeof TOKEN_LIFETIME_MS
 
 export interface SessionClaims {
@@ -34,5 +40,7 @@ export async function signSession(
   const claims = { sub: guard.id, sessionId: randomUUID(), deviceId, generation }
   const sign = (use: TokenUse): Promise<string> => signToken(context, use, guard, claims)
   const [accessToken, refreshToken, uploadToken] = await Promise.all([sign('access'), sign('refresh'), sign('upload')])
-  return { accessToken, refreshToken, uploadToken, guard, serverTime: context.now() }
+  // With an id of its own, it outlives the session's sign-out.
+  const takeoverToken = await signToken(context, 'takeover', guard, { ...claims, sessionId: randomUUID() })
+  return { accessToken, refreshToken, uploadToken, takeoverToken, guard, serverTime: context.now() }
 }

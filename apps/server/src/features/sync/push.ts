@@ -29,5 +29,5 @@ export async function push(
   const head = point ?? pointOf(await readVenueRow(db, venueId))
   // A newer mark would hide that the earlier push is gone, so the phone keeps the lost one until it pulls.
   const lostMark = (await isPushLost(db, head, body.pushMark)) ? body.pushMark : null
-  return { results, version: head.version, pushMark: lostMark ?? toPushMark(head) }
+  return { results, version: head.version, pushMark: lostMark ?? toPushMark(head), marks: author.marks }
 }
