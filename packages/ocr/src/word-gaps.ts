@@ -1,0 +1,54 @@
+import { quantile } from './statistics'
+
+export interface Glyph {
+  character: string
+  confidence: number
+  /** Roughly its middle, in the line's pixels. */
+  x: number
+  /** The recogniser's odds that a space comes before it. */
+  spaceBefore: number
+}
+
+/** For each column, how far its pixels stray from the paper's shade, as a share of the usual stroke's. */
+function inkByColumn(brightness: Float32Array, width: number): Float32Array {
+  const height = brightness.length / width
+  const [top, bottom] = [Math.round(height * 0.25), Math.round(height * 0.75)]
+  const paper = quantile(brightness, 0.5)
+  const isLightOnDark = quantile(brightness, 0.97) - paper > paper - quantile(brightness, 0.03)
+  const ink = new Float32Array(width)
+  for (let at = top * width; at < bottom * width; at++) {
+    const contrast = ((brightness[at] ?? 0) - paper) * (isLightOnDark ? 1 : -1)
+    ink[at % width] = Math.max(ink[at % width] ?? 0, contrast)
+  }
+  const stroke = Math.max(0.01, quantile(ink, 0.75))
+  return ink.map((value) => value / stroke)
+}
+
+function widestClearRun(ink: Float32Array, from: number, to: number): number {
+  let [widest, run] = [0, 0]
+  for (let x = Math.floor(from); x <= to; x++) {
+    run = (ink[x] ?? 1) < 0.55 ? run + 1 : 0
+    widest = Math.max(widest, run)
+  }
+  return widest
+}
+
+/**
+ * Whether a space comes before each glyph. The recogniser learned mostly from Chinese and drops many spaces, so its
+ * odds are weighed together with the clear paper between the letters.
+ */
+export function findWordGaps(glyphs: readonly Glyph[], brightness: Float32Array, width: number): boolean[] {
+  const ink = inkByColumn(brightness, width)
+  const pairs = glyphs.slice(1).map((glyph, at) => ({ from: glyphs[at]?.x ?? 0, to: glyph.x }))
+  const clearRuns = pairs.map(({ from, to }) => widestClearRun(ink, from, to))
+  const usualRun = quantile(clearRuns, 0.5)
+  const pitch = quantile(
+    pairs.map(({ from, to }) => to - from),
+    0.5,
+  )
+  return glyphs.map(({ spaceBefore }, at) => {
+    if (at === 0) return false
+    const extraPitches = ((clearRuns[at - 1] ?? 0) - usualRun) / pitch
+    return spaceBefore > 0.5 || extraPitches > 0.42 || (spaceBefore > 0.02 && extraPitches > 0.2)
+  })
+}
