@@ -1,4 +1,7 @@
+import { dateParts, isRealDate } from '@venue-door/rules'
+
 const OLDEST_AGE_YEARS = 110
+const LATEST_YEAR = 2199
 
 const MONTH_NAMES = [
   'JANUARY',
@@ -23,12 +26,17 @@ export function monthNamed(word: string): number | null {
 
 /** YYYY-MM-DD, or null where the calendar has no such day or the year belongs on no ID. */
 export function isoDate(year: number, month: number, day: number): string | null {
-  if (!(year >= 1900 && year <= 2199)) return null
-  const date = new Date(Date.UTC(year, month - 1, day))
-  return date.getUTCMonth() === month - 1 && date.getUTCDate() === day ? date.toISOString().slice(0, 10) : null
+  const date = `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`
+  return year <= LATEST_YEAR && isRealDate(date) ? date : null
 }
 
-export const yearOf = (date: string): number => Number(date.slice(0, 4))
+export const yearOf = (date: string): number => dateParts(date).year
+
+/** The full year for two digits: the latest that is no more than `yearsAhead` from today. */
+export function fullYear(twoDigits: number, today: string, yearsAhead: number): number {
+  const latest = yearOf(today) + yearsAhead
+  return latest - ((latest - twoDigits) % 100)
+}
 
 export function isPossibleBirthDate(date: string, today: string): boolean {
   return date < today && yearOf(today) - yearOf(date) <= OLDEST_AGE_YEARS

@@ -1,4 +1,5 @@
 export { isPossibleBirthDate, parseTypedDate } from './dates'
+export { fuller } from './fuller'
 export { readCode } from './read-code'
 export { readPrint } from './read-print'
 export * from './reading'

@@ -40,6 +40,14 @@ export interface ReadOptions {
   homeCountry?: string
 }
 
+/** Anything but `ok` explains why fields are missing, and is worth a retake. */
+export type PhotoQuality = 'ok' | 'too_dark' | 'blurred'
+
+export interface PhotoReading {
+  reading: IdReading
+  quality: PhotoQuality
+}
+
 /** Upright bounds in the photo's pixels. */
 export interface Box {
   x: number

@@ -1,7 +1,7 @@
 import { commonAngle, findBlobs, lineAround } from './blobs'
 import type { RunModel } from './models'
 import { type Picture, stretchContrast } from './picture'
-import { type Region, rotate } from './region'
+import { boundsAlong, enclose, type Region, rotate } from './region'
 
 /** The detector's input sizes are multiples of this. */
 const GRID = 32
@@ -36,6 +36,23 @@ async function scoreInHalves(run: RunModel, planes: Float32Array, width: number,
   return scores
 }
 
+/** Pieces of one line that overlap would each read the letter that they share. */
+function joinPieces(pieces: readonly Region[], angle: number): Region[] {
+  const lines: Region[] = []
+  for (const piece of [...pieces].sort((a, b) => boundsAlong(a, angle).x - boundsAlong(b, angle).x)) {
+    const next = boundsAlong(piece, angle)
+    const index = lines.findIndex((line) => {
+      const { x, y, width, height } = boundsAlong(line, angle)
+      const offLevel = Math.max(Math.abs(y - next.y), Math.abs(y + height - next.y - next.height))
+      return offLevel < 0.3 * Math.max(height, next.height) && next.x < x + width
+    })
+    const line = lines[index]
+    if (line) lines[index] = enclose([line, piece], angle, 0)
+    else lines.push(piece)
+  }
+  return lines
+}
+
 /** The lines of text in a part of the picture, looked for at about `pixels` pixels. */
 export async function detectLines(run: RunModel, picture: Picture, part: Region, pixels: number): Promise<Detection> {
   const roughScale = Math.sqrt((part.width * part.height) / pixels)
@@ -53,5 +70,5 @@ export async function detectLines(run: RunModel, picture: Picture, part: Region,
     const size = { width: line.width * scale, height: line.height * scale }
     return { x: view.x + offset.x, y: view.y + offset.y, ...size, angle: view.angle + line.angle }
   })
-  return { lines, angle: view.angle + angle, scale }
+  return { lines: joinPieces(lines, view.angle + angle), angle: view.angle + angle, scale }
 }

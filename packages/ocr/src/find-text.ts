@@ -8,6 +8,7 @@ const USUAL_PIXELS = 576 * 352
 const CLOSE_PIXELS = 832 * 512
 /** Lines lower than this in the detector's input get lost, or merge with their neighbours. */
 const LEAST_LINE_HEIGHT = 13
+const FEWEST_CARD_LINES = 8
 const MOST_TILT_RADIANS = 0.2
 /** Lines within this many line heights of each other belong to one document. */
 const NEIGHBOUR_HEIGHTS = 7
@@ -52,7 +53,12 @@ function mainGroup({ lines, angle }: Detection): Region[] {
 export async function findText(run: RunModel, picture: Picture, closely?: Page): Promise<Page> {
   const first = closely ? { ...closely, scale: 0 } : await detectLines(run, picture, picture.whole, USUAL_PIXELS)
   const group = mainGroup(first)
-  if (group.length < 3) return closely ? detectLines(run, picture, picture.whole, CLOSE_PIXELS) : first
+  if (group.length < FEWEST_CARD_LINES) {
+    const isSideways = Math.abs(first.angle) > Math.PI / 4
+    const { width, height } = picture.whole
+    const view = isSideways ? { ...picture.whole, width: height, height: width, angle: Math.PI / 2 } : picture.whole
+    return closely || isSideways ? detectLines(run, picture, view, CLOSE_PIXELS) : first
+  }
   const lineHeight = usualHeight(group)
   const card = enclose(group, first.angle, 2 * lineHeight)
   if (closely) return detectLines(run, picture, card, CLOSE_PIXELS)

@@ -1,6 +1,6 @@
 export { ALPHABET } from './alphabet'
 export { findText, type Page } from './find-text'
 export type { Models, RunModel, Tensor } from './models'
-export { Picture, type Raster } from './picture'
+export { brightnessOf, brightnessRange, Picture, type Raster } from './picture'
 export { type Look, type RecognisedText, recognise } from './recognise'
-export { boundsAlong, type Region, turned } from './region'
+export { boundsAlong, enclose, type Region, turned } from './region'

@@ -12,7 +12,7 @@ export interface Glyph {
 /** For each column, how far its pixels stray from the paper's shade, as a share of the usual stroke's. */
 function inkByColumn(brightness: Float32Array, width: number): Float32Array {
   const height = brightness.length / width
-  const [top, bottom] = [Math.round(height * 0.25), Math.round(height * 0.75)]
+  const [top, bottom] = [Math.round(height * 0.18), Math.round(height * 0.82)]
   const paper = quantile(brightness, 0.5)
   const isLightOnDark = quantile(brightness, 0.97) - paper > paper - quantile(brightness, 0.03)
   const ink = new Float32Array(width)
@@ -49,6 +49,6 @@ export function findWordGaps(glyphs: readonly Glyph[], brightness: Float32Array,
   return glyphs.map(({ spaceBefore }, at) => {
     if (at === 0) return false
     const extraPitches = ((clearRuns[at - 1] ?? 0) - usualRun) / pitch
-    return spaceBefore > 0.5 || extraPitches > 0.42 || (spaceBefore > 0.02 && extraPitches > 0.2)
+    return spaceBefore > 0.5 || extraPitches > 0.45 || (spaceBefore > 0.04 && extraPitches > 0.22)
   })
 }

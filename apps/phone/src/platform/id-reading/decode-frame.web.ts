@@ -1,5 +1,5 @@
 import { transfer } from 'comlink'
-import { CODE_WORKER_FILE, type CodeWorkerApi } from './worker-api'
+import { type CodeWorkerApi, READER_FILES } from './worker-api'
 import { type RunningWorker, startWorker } from './worker-client.web'
 
 let worker: RunningWorker<CodeWorkerApi> | undefined
@@ -9,7 +9,7 @@ let worker: RunningWorker<CodeWorkerApi> | undefined
  * closes it. Await each call before making the next. After a rejection, the next call starts the decoder afresh.
  */
 export async function decodeFrame(frame: ImageBitmap): Promise<string | null> {
-  worker ??= startWorker(CODE_WORKER_FILE)
+  worker ??= startWorker(READER_FILES.codeWorker)
   try {
     return await worker.call((api) => api.decode(transfer(frame, [frame])))
   } catch (error) {

@@ -1,6 +1,6 @@
 import { proxy } from 'comlink'
 import type { IdReader, ReaderStatus } from './types'
-import { PHOTO_WORKER_FILE, type PhotoWorkerApi } from './worker-api'
+import { type PhotoWorkerApi, READER_FILES } from './worker-api'
 import { type RunningWorker, startWorker } from './worker-client.web'
 
 const listeners = new Set<() => void>()
@@ -20,7 +20,7 @@ function discard(worker: RunningWorker<PhotoWorkerApi>): void {
 }
 
 async function load(): Promise<RunningWorker<PhotoWorkerApi>> {
-  const worker = startWorker<PhotoWorkerApi>(PHOTO_WORKER_FILE)
+  const worker = startWorker<PhotoWorkerApi>(READER_FILES.photoWorker)
   setStatus({ state: 'loading', progress: 0 })
   const onProgress = (progress: number) => {
     if (status.state === 'loading') setStatus({ state: 'loading', progress })

@@ -1,2 +1,3 @@
+export type { PhotoQuality, PhotoReading } from '@venue-door/id-reader'
 export { idReader } from './id-reader'
-export type { IdPhoto, IdReader, PhotoQuality, PhotoReading, ReaderStatus } from './types'
+export type { IdPhoto, IdReader, ReaderStatus } from './types'

@@ -1,18 +1,10 @@
-import type { IdReading, ReadOptions } from '@venue-door/id-reader'
+import type { PhotoReading, ReadOptions } from '@venue-door/id-reader'
 
 /** `uri` is a blob: URL on the web and a file URI on phones. */
 export interface IdPhoto {
   uri: string
   width: number
   height: number
-}
-
-/** Anything but `ok` explains why fields are missing, and is worth a retake. */
-export type PhotoQuality = 'ok' | 'too_dark' | 'blurred'
-
-export interface PhotoReading {
-  reading: IdReading
-  quality: PhotoQuality
 }
 
 export type ReaderStatus =

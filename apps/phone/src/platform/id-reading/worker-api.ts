@@ -1,8 +1,15 @@
-import type { ReadOptions } from '@venue-door/id-reader'
-import type { PhotoReading } from './types'
+import type { PhotoReading, ReadOptions } from '@venue-door/id-reader'
 
-export const PHOTO_WORKER_FILE = 'photo.worker.js'
-export const CODE_WORKER_FILE = 'code.worker.js'
+/** What the build puts under /reader/. */
+export const READER_FILES = {
+  photoWorker: 'photo.worker.js',
+  codeWorker: 'code.worker.js',
+  modelWorker: 'model.worker.js',
+  detector: 'detector.onnx',
+  recogniser: 'recogniser.onnx',
+  runtime: 'onnxruntime.wasm',
+  codeDecoder: 'zxing.wasm',
+} as const
 
 export interface PhotoWorkerApi {
   load(onProgress: (progress: number) => void): Promise<void>

@@ -1,0 +1,15 @@
+import { expose } from 'comlink'
+import { type CodeWorkerApi, READER_FILES } from '../worker-api'
+import { download } from './download'
+import { findCode, loadCodeDecoder } from './find-code'
+import { pixelsOf } from './pixels'
+
+const loaded = download(READER_FILES.codeDecoder).then(loadCodeDecoder)
+
+expose({
+  async decode(frame) {
+    const pixels = pixelsOf(frame)
+    await loaded
+    return findCode(pixels)
+  },
+} satisfies CodeWorkerApi)

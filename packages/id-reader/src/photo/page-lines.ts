@@ -1,0 +1,95 @@
+import { boundsAlong, type Look, type Page, type RecognisedText, type Region, turned } from '@venue-door/ocr'
+import type { PrintLine } from '../reading'
+import { lettersAndDigits, plainCapitals } from '../text'
+
+/** A quick look first. The later ones cost more, and are kept for lines that matter. */
+const LOOKS: readonly Look[] = [
+  { heightPx: 32, stretch: 1.15, margin: 0.1, crop: 1 },
+  { heightPx: 48, stretch: 1.15, margin: 0.2, crop: 0.92 },
+  { heightPx: 48, stretch: 1.45, margin: 0.1, crop: 0.8 },
+]
+/** The confidence left in a character that two equally good looks read differently. */
+const DISPUTED = 0.5
+
+export type Recognise = (line: Region, look: Look) => Promise<RecognisedText>
+
+const keyOf = ({ text }: RecognisedText): string => lettersAndDigits(plainCapitals(text))
+
+export function meanConfidence({ confidences }: RecognisedText): number {
+  return confidences.reduce((sum, confidence) => sum + confidence, 0) / Math.max(1, confidences.length)
+}
+
+/** The reading that most looks agree on or, without agreement, the surest and fullest. */
+function settle(looks: readonly RecognisedText[]): RecognisedText {
+  const votes = (look: RecognisedText) => looks.filter((other) => keyOf(look) && keyOf(other) === keyOf(look)).length
+  const longest = Math.max(1, ...looks.map((look) => keyOf(look).length))
+  const merit = (look: RecognisedText) => meanConfidence(look) + (0.5 * keyOf(look).length) / longest
+  const score = (look: RecognisedText) => votes(look) + merit(look) + (look === looks[0] ? 0 : 0.03)
+  const best = looks.reduce((a, b) => (score(b) > score(a) ? b : a))
+  if (votes(best) > 1) return { ...best, confidences: best.confidences.map(Math.sqrt) }
+  const rivals = looks.filter((look) => look !== best && look.text.length === best.text.length)
+  const isDisputed = (at: number) =>
+    /\d/.test(best.text.charAt(at)) &&
+    rivals.some(
+      ({ text, confidences }) =>
+        /\d/.test(text.charAt(at)) && text[at] !== best.text[at] && (confidences[at] ?? 0) > 0.7,
+    )
+  return { ...best, confidences: best.confidences.map((confidence, at) => (isDisputed(at) ? DISPUTED : confidence)) }
+}
+
+/** A line of the page, and what each look at it has read. */
+export class PageLine {
+  readonly looks: RecognisedText[] = []
+
+  constructor(
+    readonly region: Region,
+    private readonly pageAngle: number,
+    private readonly recognise: Recognise,
+  ) {}
+
+  get aspect(): number {
+    return this.region.width / this.region.height
+  }
+
+  get box(): NonNullable<PrintLine['box']> {
+    return boundsAlong(this.region, this.pageAngle)
+  }
+
+  get read(): RecognisedText {
+    return this.looks.length > 0 ? settle(this.looks) : { text: '', confidences: [] }
+  }
+
+  get isAgreed(): boolean {
+    return new Set(this.looks.map(keyOf)).size < this.looks.length
+  }
+
+  async lookAgain(): Promise<void> {
+    const look = LOOKS[this.looks.length]
+    if (look) this.looks.push(await this.recognise(this.region, look))
+  }
+}
+
+export const lookAt = (lines: readonly PageLine[]): Promise<unknown> =>
+  // Longest first, so that the cores finish together.
+  Promise.all([...lines].sort((a, b) => b.aspect - a.aspect).map((line) => line.lookAgain()))
+
+const SAMPLE_LINES = 4
+const CLEARLY_UPRIGHT = 0.88
+
+/** The page's lines from top to bottom, the right way up. A few are read to tell which way that is. */
+export async function uprightLines(page: Page, recognise: Recognise): Promise<PageLine[]> {
+  const tryOut = async (regions: Region[], angle: number) => {
+    const lines = regions.map((region) => new PageLine(region, angle, recognise))
+    const sample = lines
+      .filter(({ aspect }) => aspect > 3.5 && aspect < 14)
+      .sort((a, b) => b.region.height - a.region.height)
+      .slice(0, SAMPLE_LINES)
+    await lookAt(sample)
+    const confidence = sample.reduce((sum, line) => sum + meanConfidence(line.read), 0) / Math.max(1, sample.length)
+    return { lines: lines.sort((a, b) => a.box.y - b.box.y), confidence }
+  }
+  const asFound = await tryOut(page.lines, page.angle)
+  if (asFound.confidence > CLEARLY_UPRIGHT) return asFound.lines
+  const turnedOver = await tryOut(page.lines.map(turned), page.angle + Math.PI)
+  return turnedOver.confidence > asFound.confidence ? turnedOver.lines : asFound.lines
+}

@@ -1,0 +1,80 @@
+import { type TracedReading, tracePrint } from '../read-print'
+import { hasEssentials, type IdReading, type ReadOptions } from '../reading'
+import { countDigits } from '../text'
+import { lookAt, meanConfidence, type PageLine } from './page-lines'
+
+/** These bound the time spent on a photo of something that is not a card. */
+const MOST_LINES = 70
+const MOST_DOUBTFUL_LINES = 10
+/** Widths over heights. */
+const ZONE_ROW_ASPECT = 13
+const DATE_ASPECTS = { from: 3.2, to: 11 }
+const BATCH_LINES = 6
+const CERTAIN = 0.985
+
+const isUnread = ({ looks }: PageLine): boolean => looks.length === 0
+const leastConfidence = ({ read }: PageLine): number => Math.min(...read.confidences)
+
+/** Whether more reading could add nothing. */
+function isComplete({ reading, isCrossChecked }: TracedReading): boolean {
+  const { fields, notPrinted, issuer, source } = reading
+  const hasRest = (['gender', 'idExpiry'] as const).every((field) => fields[field] || notPrinted.includes(field))
+  return hasEssentials(reading) && hasRest && issuer !== null && (source !== 'mrz' || isCrossChecked)
+}
+
+/** Reads a page's likeliest lines first, stops once the fields are sure, and looks again at the lines that gave them. */
+export async function readPage(all: readonly PageLine[], options: ReadOptions): Promise<IdReading> {
+  const lines = all.filter(({ aspect }) => aspect > 0.6).slice(0, MOST_LINES)
+  const trace = () =>
+    tracePrint(
+      lines.map(({ read, box }) => (meanConfidence(read) < 0.55 ? { text: '', box } : { ...read, box })),
+      options,
+    )
+  const zoneRows = lines.slice(-6).filter(({ aspect }) => aspect > ZONE_ROW_ASPECT)
+  if (zoneRows.length > 1) await lookAt(zoneRows.filter(isUnread))
+  let traced = trace()
+  const hasZone = zoneRows.some(({ read }) => /<.*</.test(read.text))
+  if (hasZone && !(traced.reading.source === 'mrz' && hasEssentials(traced.reading))) {
+    await lookAt(zoneRows)
+    traced = trace()
+  }
+
+  // Beside a good zone, the print is read only to check the birth date and the name against it.
+  const zoneHeight = Math.min(...zoneRows.map(({ region }) => region.height))
+  const couldCheckZone = ({ aspect, region }: PageLine) =>
+    aspect > DATE_ASPECTS.from && aspect < DATE_ASPECTS.to && region.height > 0.7 * zoneHeight
+  const isZoneGood = traced.reading.source === 'mrz' && hasEssentials(traced.reading)
+  const waiting = lines.filter((line) => isUnread(line) && (!isZoneGood || couldCheckZone(line)))
+  // The upper half is read whole, so that no line of a name is left out.
+  let batch = isZoneGood ? BATCH_LINES : Math.ceil(waiting.length / 2)
+  while (waiting.length > 0) {
+    await lookAt(waiting.splice(0, batch))
+    traced = trace()
+    if (isComplete(traced)) break
+    batch = BATCH_LINES
+  }
+
+  if (!hasEssentials(traced.reading) || !traced.reading.fields.idExpiry) {
+    const worth = (line: PageLine) => Math.min(8, countDigits(line.read.text)) + meanConfidence(line.read)
+    const doubtful = lines
+      .filter((line) => !isUnread(line) && line.aspect > 2 && leastConfidence(line) < CERTAIN)
+      .filter((line) => !hasEssentials(traced.reading) || countDigits(line.read.text) >= 4)
+      .sort((a, b) => worth(b) - worth(a))
+    await lookAt(doubtful.slice(0, MOST_DOUBTFUL_LINES))
+    traced = trace()
+  }
+
+  for (const looksTaken of [1, 2]) {
+    const { fullName, dob, idNumber, idExpiry } = traced.sources
+    const inDoubt = lines.filter((line, index) => {
+      if (line.looks.length > looksTaken || line.isAgreed) return false
+      // A lost letter, space or repeated digit leaves no mark on the confidence. In a date, the form gives it away.
+      const mayHaveLost = fullName.includes(index) || idNumber.includes(index)
+      return mayHaveLost || ([...dob, ...idExpiry].includes(index) && leastConfidence(line) < CERTAIN)
+    })
+    if (inDoubt.length === 0) continue
+    await lookAt(inDoubt)
+    traced = trace()
+  }
+  return traced.reading
+}

@@ -1,0 +1,78 @@
+import { fullYear, isoDate } from '../dates'
+import type { Meaning } from '../documents/labels'
+import type { ReadOptions } from '../reading'
+import { countDigits } from '../text'
+import { type Card, isSpeck } from './card'
+import { type Cell, confidencesOf, isText } from './cells'
+import type { PrintedDate } from './printed-dates'
+
+const DATE_MEANINGS: readonly (Meaning | undefined)[] = ['dob', 'expiry', 'issued', 'otherDate']
+const MONTH_FIRST_COUNTRIES = ['US', 'PH']
+/** A two-digit year further ahead than this is taken for last century's. */
+const USUAL_VALIDITY_YEARS = 16
+
+export interface CardDate {
+  cell: Cell
+  /** Null where the calendar has no such day. */
+  value: string | null
+  /** The same with day and month swapped, where the card does not rule that out. */
+  alternative: string | null
+  label: Meaning | undefined
+  hasFullYear: boolean
+  /** The least sure digit's; null where the recogniser does not say. */
+  confidence: number | null
+}
+
+/** The label to a date's left or, failing that, above it. */
+function labelOf(card: Card, date: Cell): Meaning | undefined {
+  let left = card.beside(date, -1)
+  while (left && isText(left) && (isSpeck(left) || (left.line === date.line && countDigits(left.text) === 0))) {
+    left = card.beside(left, -1)
+  }
+  const leftMeaning = DATE_MEANINGS.includes(left?.meaning) ? left?.meaning : undefined
+  if (leftMeaning && left?.line === date.line) return leftMeaning
+  const above = card.stacked(
+    date,
+    -1,
+    (cell) => !!cell.date || (!cell.isFieldNumber && DATE_MEANINGS.includes(cell.meaning)),
+  )
+  // A label with a date of its own beside it says nothing of the date below.
+  const isTaken = above && card.beside(above, 1)?.date && card.beside(above, 1)?.line === above.line
+  return leftMeaning ?? (isTaken ? undefined : above?.meaning)
+}
+
+function dateOrder(card: Card, dates: readonly PrintedDate[], { homeCountry = '' }: ReadOptions) {
+  const open = dates.filter(({ isOrderOpen, year }) => isOrderOpen && year.length === 4)
+  const showsDayFirst = open.some(({ day, month }) => day > 12 && month <= 12)
+  const showsMonthFirst = open.some(({ day, month }) => month > 12 && day <= 12)
+  // Canada's provinces use both orders, where they do not put the year first.
+  if (card.issuer && !card.issuer.id.startsWith('CA')) {
+    const isMonthFirst = card.issuer.isMonthFirst ?? false
+    return { isMonthFirst, isSettled: !(isMonthFirst ? showsDayFirst : showsMonthFirst) }
+  }
+  if (showsDayFirst !== showsMonthFirst) return { isMonthFirst: showsMonthFirst, isSettled: true }
+  if (open.length > 0 && open.every(({ hasDots }) => hasDots)) return { isMonthFirst: false, isSettled: true }
+  return { isMonthFirst: MONTH_FIRST_COUNTRIES.includes(homeCountry), isSettled: false }
+}
+
+/** Every date on the card, with its label. One card uses one order of day and month throughout. */
+export function findCardDates(card: Card, options: ReadOptions): CardDate[] {
+  const printed = card.cells.flatMap((cell) => (cell.date ? { cell, date: cell.date } : []))
+  const { isMonthFirst, isSettled } = dateOrder(
+    card,
+    printed.map(({ date }) => date),
+    options,
+  )
+  return printed.map(({ cell, date: { year, month, day, isOrderOpen } }) => {
+    const label = labelOf(card, cell)
+    const hasFullYear = year.length === 4
+    const yearsAhead = label === 'dob' ? 0 : USUAL_VALIDITY_YEARS
+    const wholeYear = hasFullYear ? Number(year) : fullYear(Number(year), options.today, yearsAhead)
+    const [asPrinted, swapped] = [isoDate(wholeYear, month, day), isoDate(wholeYear, day, month)]
+    const [value, other] = isOrderOpen && isMonthFirst ? [swapped, asPrinted] : [asPrinted, swapped]
+    const alternative = isOrderOpen && !isSettled && other !== value ? other : null
+    const confidences = confidencesOf(cell)
+    const confidence = confidences.length > 0 ? Math.min(...confidences) : null
+    return { cell, value, alternative, label, hasFullYear, confidence }
+  })
+}

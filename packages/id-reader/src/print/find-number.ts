@@ -1,0 +1,77 @@
+import type { Meaning } from '../documents/labels'
+import { STREET_LINE } from '../documents/words'
+import type { DocumentKind } from '../reading'
+import { asDigits, asLetters, countDigits, lettersAndDigits } from '../text'
+import type { Card, Found } from './card'
+import { type Cell, confidencesOf, isText } from './cells'
+import { mendUkNumber, UK_NUMBER } from './uk-number'
+
+const SHORTEST = 5
+const LONGEST = 24
+/** Below this, a character is little better than a guess. */
+const LEAST_CONFIDENCE = 0.45
+
+/** The number that a cell starts with: groups that hold digits, perhaps after a few letters. */
+function numberIn(cell: Cell): string | null {
+  if (!isText(cell) || Math.min(...confidencesOf(cell)) < LEAST_CONFIDENCE) return null
+  const groups = cell.text.split(/[ -]+/)
+  const end = groups.findIndex((group, at) => !/\d/.test(group) && (at > 0 || group.length > 5))
+  const number = lettersAndDigits(groups.slice(0, end < 0 ? undefined : end).join(''))
+  const isDamagedDate = /\d\/\d+\/?\d|^\d\d?\.\d\d?\.\d+$/.test(cell.text)
+  return number.length >= SHORTEST && number.length <= LONGEST && countDigits(number) >= 3 && !isDamagedDate
+    ? number
+    : null
+}
+
+function labelledNumber(card: Card, meaning: Meaning): Found | undefined {
+  for (const label of card.labels(meaning)) {
+    for (const cell of card.valuesOf(label)) {
+      const value = numberIn(cell)
+      // Idaho's addresses end "ID 83702".
+      const isPostcode = meaning === 'maybeNumber' && /^\d{5}(?:-\d{4})?$/.test(cell.text)
+      if (value && !isPostcode) return { value, cells: [cell] }
+    }
+  }
+  return undefined
+}
+
+/** A number that stands alone, and that no label claims for something else. */
+function unlabelledNumber(card: Card, dob: string | undefined): Found | undefined {
+  const otherLabels = card.labels('other', 'cardNumber', 'personalNumber', 'address', 'dob', 'expiry', 'issued')
+  const claimed = new Set(otherLabels.flatMap((label) => card.valuesOf(label).slice(0, 1)))
+  const sortedDigits = (text: string) => [...text.replace(/\D/g, '')].sort().join('')
+  const candidates = card.cells.flatMap((cell) => {
+    const text = cell.text.replace(/^\w (?=\S{7})/, '')
+    const value = numberIn({ ...cell, text })
+    if (!value || value.length < 6 || countDigits(value) < 5 || claimed.has(cell)) return []
+    const isAddress = STREET_LINE.test(text) && / [A-Z]{2,}/.test(text)
+    const isWhole = value.length >= lettersAndDigits(text).length - 2 && !/^[A-Z]{2,} |\.\d+\./.test(text)
+    const isBirthDate = value.length === 8 && sortedDigits(value) === sortedDigits(dob ?? '')
+    return isWhole && !isAddress && !isBirthDate ? { value, cells: [cell] } : []
+  })
+  return candidates.find(({ value }) => UK_NUMBER.test(value)) ?? candidates[0]
+}
+
+/** Look-alikes are settled only where the issuer's numbers always have a letter, or a digit, in that place. */
+function inShape(number: string, shape: string | undefined): string {
+  if (number.length !== shape?.length) return number
+  const shaped = [...number].map((character, at) => (shape[at] === 'A' ? asLetters : asDigits)(character)).join('')
+  return shaped.replace(/[A-Z]/g, 'A').replace(/\d/g, '9') === shape ? shaped : number
+}
+
+/** The number that stays with the holder. A licence's card number changes at each reissue, so a ban on it would lapse. */
+export function findNumber(
+  card: Card,
+  kind: DocumentKind,
+  known: { dob?: string; fullName?: string },
+): Found | undefined {
+  const found =
+    labelledNumber(card, 'number') ??
+    labelledNumber(card, 'maybeNumber') ??
+    (kind === 'licence' ? undefined : labelledNumber(card, 'cardNumber')) ??
+    unlabelledNumber(card, known.dob) ??
+    (kind === 'licence' ? undefined : labelledNumber(card, 'personalNumber'))
+  if (!found) return undefined
+  const value = card.issuer?.id === 'GB' ? mendUkNumber(found.value, known.fullName) : found.value
+  return { ...found, value: inShape(value, card.issuer?.numberShape) }
+}
