@@ -2,10 +2,20 @@ import type { IdReading } from './reading'
 
 const countRead = ({ fields }: IdReading): number => Object.values(fields).filter(Boolean).length
 
-/** Of two tries at one photo, the one that read more. If they differ on the birth date, neither is believed. */
+/** Two tries at one photo: the one that read more, with its gaps filled. If they differ on the birth date, neither is believed. */
 export function fuller(first: IdReading, second: IdReading): IdReading {
-  const [best, other] = countRead(second) > countRead(first) ? [second, first] : [first, second]
-  const isDisputed = best.source === 'print' && other.fields.dob !== null && other.fields.dob !== best.fields.dob
-  if (!isDisputed) return best
-  return { ...best, fields: { ...best.fields, dob: null }, alternatives: { idExpiry: best.alternatives.idExpiry } }
+  const isSecondBetter = first.source === second.source ? countRead(second) > countRead(first) : second.source === 'mrz'
+  const [best, other] = isSecondBetter ? [second, first] : [first, second]
+  const fields = { ...best.fields }
+  const alternatives = { ...best.alternatives }
+  fields.fullName ??= other.fields.fullName
+  fields.idNumber ??= other.fields.idNumber
+  if (!fields.dob && best.disagreements.length === 0) {
+    fields.dob = other.fields.dob
+    if (other.alternatives.dob) alternatives.dob = other.alternatives.dob
+  } else if (best.source === 'print' && other.fields.dob && other.fields.dob !== fields.dob) {
+    fields.dob = null
+    delete alternatives.dob
+  }
+  return { ...best, fields, alternatives }
 }

@@ -68,8 +68,9 @@ export function commonAngle(blobs: readonly Blob[]): number {
     for (const other of lines) {
       const otherTurn = turnBetween(angle, other.angle)
       if (Math.abs(otherTurn) > SAME_DIRECTION_RADIANS) continue
-      weight += other.elongation
-      turn += otherTurn * other.elongation
+      const trust = Math.min(8, other.elongation)
+      weight += trust
+      turn += otherTurn * trust
     }
     if (weight > best.weight) best = { angle: angle + turn / weight, weight }
   }

@@ -1,13 +1,16 @@
-import { type Detection, detectLines } from './detect'
+import { detectLines } from './detect'
 import type { RunModel } from './models'
 import type { Picture } from './picture'
 import { boundsAlong, enclose, type Region } from './region'
 import { quantile } from './statistics'
 
 const USUAL_PIXELS = 576 * 352
-const CLOSE_PIXELS = 832 * 512
+const CARD_PIXELS = 704 * 480
+const CLOSE_PIXELS = 928 * 576
 /** Lines lower than this in the detector's input get lost, or merge with their neighbours. */
-const LEAST_LINE_HEIGHT = 13
+const LEAST_LINE_HEIGHT = 16
+/** Room around the lines found, as a share of their extent, for the lines that a distant look missed. */
+const MARGIN = 0.2
 const FEWEST_CARD_LINES = 8
 const MOST_TILT_RADIANS = 0.2
 /** Lines within this many line heights of each other belong to one document. */
@@ -26,7 +29,7 @@ const usualHeight = (lines: readonly Region[]): number =>
   )
 
 /** The largest group of lines that lie near each other, which leaves out signs and labels in the background. */
-function mainGroup({ lines, angle }: Detection): Region[] {
+function mainGroup({ lines, angle }: Page): Region[] {
   const reach = NEIGHBOUR_HEIGHTS * usualHeight(lines)
   const areNear = (first: Region, second: Region) => {
     const [a, b] = [boundsAlong(first, angle), boundsAlong(second, angle)]
@@ -46,23 +49,47 @@ function mainGroup({ lines, angle }: Detection): Region[] {
   return largest
 }
 
+function cardAround(group: readonly Region[], angle: number, margin: number): Region {
+  return enclose(group, angle, margin * enclose(group, angle, 0).width + usualHeight(group))
+}
+
+function wholeAlong({ whole }: Picture, angle: number): Region {
+  const isSideways = Math.abs(Math.sin(angle)) > Math.SQRT1_2
+  return isSideways ? { ...whole, width: whole.height, height: whole.width, angle: Math.PI / 2 } : whole
+}
+
 /**
  * Finds the document's lines. One quick look serves a card that fills the frame. A small, sideways or steeply tilted
- * card is then cut out, set level and looked at again, as is any card when `closely` asks for more detail.
+ * card is then cut out, set level and looked at again.
  */
-export async function findText(run: RunModel, picture: Picture, closely?: Page): Promise<Page> {
-  const first = closely ? { ...closely, scale: 0 } : await detectLines(run, picture, picture.whole, USUAL_PIXELS)
-  const group = mainGroup(first)
-  if (group.length < FEWEST_CARD_LINES) {
-    const isSideways = Math.abs(first.angle) > Math.PI / 4
-    const { width, height } = picture.whole
-    const view = isSideways ? { ...picture.whole, width: height, height: width, angle: Math.PI / 2 } : picture.whole
-    return closely || isSideways ? detectLines(run, picture, view, CLOSE_PIXELS) : first
+export async function findText(run: RunModel, picture: Picture): Promise<Page> {
+  let found = await detectLines(run, picture, picture.whole, USUAL_PIXELS)
+  let viewAngle = 0
+  if (mainGroup(found).length < FEWEST_CARD_LINES) {
+    const view = wholeAlong(picture, found.angle)
+    viewAngle = view.angle
+    found = await detectLines(run, picture, view, CLOSE_PIXELS)
   }
-  const lineHeight = usualHeight(group)
-  const card = enclose(group, first.angle, 2 * lineHeight)
-  if (closely) return detectLines(run, picture, card, CLOSE_PIXELS)
-  const zoom = first.scale / Math.sqrt((card.width * card.height) / USUAL_PIXELS)
-  const isSmall = lineHeight / first.scale < LEAST_LINE_HEIGHT && zoom > 1.3
-  return isSmall || Math.abs(first.angle) > MOST_TILT_RADIANS ? detectLines(run, picture, card, USUAL_PIXELS) : first
+  const group = mainGroup(found)
+  if (group.length < 3) return found
+  const card = cardAround(group, found.angle, MARGIN)
+  const zoom = found.scale / Math.sqrt((card.width * card.height) / CARD_PIXELS)
+  const isSmall = usualHeight(group) / found.scale < LEAST_LINE_HEIGHT && zoom > 1.3
+  const isTilted = Math.abs(found.angle - viewAngle) > MOST_TILT_RADIANS
+  if (isSmall || isTilted) return detectLines(run, picture, card, CARD_PIXELS)
+  const around = boundsAlong(cardAround(group, found.angle, 2 * MARGIN), found.angle)
+  const isOnCard = (line: Region) => {
+    const { x, y, width, height } = boundsAlong(line, found.angle)
+    return x + width > around.x && x < around.x + around.width && y + height > around.y && y < around.y + around.height
+  }
+  return { angle: found.angle, lines: found.lines.filter(isOnCard) }
+}
+
+/** A slower look in more detail, for a page that did not give its fields. */
+export function findTextClosely(run: RunModel, picture: Picture, page: Page): Promise<Page> {
+  const group = mainGroup(page)
+  const whole = wholeAlong(picture, page.angle)
+  const card = group.length < 3 ? whole : cardAround(group, page.angle, MARGIN)
+  const isSmaller = card.width * card.height < whole.width * whole.height
+  return detectLines(run, picture, isSmaller ? card : whole, CLOSE_PIXELS)
 }

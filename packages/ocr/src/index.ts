@@ -1,5 +1,5 @@
 export { ALPHABET } from './alphabet'
-export { findText, type Page } from './find-text'
+export { findText, findTextClosely, type Page } from './find-text'
 export type { Models, RunModel, Tensor } from './models'
 export { brightnessOf, brightnessRange, Picture, type Raster } from './picture'
 export { type Look, type RecognisedText, recognise } from './recognise'

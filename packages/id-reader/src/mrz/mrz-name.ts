@@ -3,7 +3,7 @@ import { asLetters } from '../text'
 /** Recognisers take the filler `<` for these. */
 const FILLER_LIKE = /[KCSLXE]/
 
-/** Splits off letters that are misread fillers, where the printed page has the word without them. */
+/** Mends a misread filler or a lost letter, where the printed page shows the word. */
 function asPrinted(word: string, printed: ReadonlySet<string>): string[] {
   if (printed.has(word)) return [word]
   for (let at = 0; at < word.length; at++) {
@@ -11,7 +11,8 @@ function asPrinted(word: string, printed: ReadonlySet<string>): string[] {
     const parts = [word.slice(0, at), word.slice(at + 1)].filter(Boolean)
     if (parts.length > 0 && parts.every((part) => part.length > 1 && printed.has(part))) return parts
   }
-  return [word]
+  const lostLetter = (whole: string) => [...whole].some((_, at) => whole.slice(0, at) + whole.slice(at + 1) === word)
+  return [[...printed].find((whole) => word.length > 2 && /^[A-Z]+$/.test(whole) && lostLetter(whole)) ?? word]
 }
 
 /** `FAMILY<NAME<<GIVEN<NAMES<<<<` as "GIVEN NAMES FAMILY NAME". */

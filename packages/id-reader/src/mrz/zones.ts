@@ -49,7 +49,7 @@ function zoneAround(rows: readonly string[], index: number, match: RegExpMatchAr
   }
   // A lost or doubled digit shifts the date, which would pass its check one time in ten.
   const nationality = row.slice(Math.max(0, start - 3), start)
-  if (!isState(nationality) && !(start === NATIONALITY_END && /^[A-Z<]+$/.test(nationality))) return null
+  if (!isState(nationality) && !(start === NATIONALITY_END && /^[A-Z<]+$/.test(asLetters(nationality)))) return null
   const firstRow = near(-1, /^.{5,}<.*[A-Z<]{3}/)
   const { state, rest } = afterDocumentCode(firstRow, nationality)
   const number = numberIn(row.slice(Math.max(0, start - NATIONALITY_END), Math.max(0, start - 3)), after)

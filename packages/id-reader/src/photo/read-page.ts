@@ -10,10 +10,11 @@ const MOST_DOUBTFUL_LINES = 10
 const ZONE_ROW_ASPECT = 13
 const DATE_ASPECTS = { from: 3.2, to: 11 }
 const BATCH_LINES = 6
-const CERTAIN = 0.985
+const CERTAIN = 0.96
 
 const isUnread = ({ looks }: PageLine): boolean => looks.length === 0
-const leastConfidence = ({ read }: PageLine): number => Math.min(...read.confidences)
+const leastConfidence = ({ read }: PageLine): number =>
+  Math.min(...read.confidences.filter((_, at) => /\w/.test(read.text.charAt(at))))
 
 /** Whether more reading could add nothing. */
 function isComplete({ reading, isCrossChecked }: TracedReading): boolean {
@@ -30,7 +31,10 @@ export async function readPage(all: readonly PageLine[], options: ReadOptions): 
       lines.map(({ read, box }) => (meanConfidence(read) < 0.55 ? { text: '', box } : { ...read, box })),
       options,
     )
-  const zoneRows = lines.slice(-6).filter(({ aspect }) => aspect > ZONE_ROW_ASPECT)
+  const widest = Math.max(...lines.map(({ region }) => region.width))
+  const zoneRows = lines
+    .filter(({ aspect, region }) => aspect > ZONE_ROW_ASPECT && region.width > 0.7 * widest)
+    .slice(-4)
   if (zoneRows.length > 1) await lookAt(zoneRows.filter(isUnread))
   let traced = trace()
   const hasZone = zoneRows.some(({ read }) => /<.*</.test(read.text))
@@ -68,9 +72,12 @@ export async function readPage(all: readonly PageLine[], options: ReadOptions): 
     const { fullName, dob, idNumber, idExpiry } = traced.sources
     const inDoubt = lines.filter((line, index) => {
       if (line.looks.length > looksTaken || line.isAgreed) return false
-      // A lost letter, space or repeated digit leaves no mark on the confidence. In a date, the form gives it away.
-      const mayHaveLost = fullName.includes(index) || idNumber.includes(index)
-      return mayHaveLost || ([...dob, ...idExpiry].includes(index) && leastConfidence(line) < CERTAIN)
+      // A lost space or repeated digit leaves no mark on the confidence. In a date, the form gives it away.
+      const { text } = line.read
+      const mayHaveLost =
+        (fullName.includes(index) && /[A-Z]{8}/i.test(text)) || (idNumber.includes(index) && /(\w)\1\1/.test(text))
+      const isSource = [...fullName, ...idNumber, ...dob, ...idExpiry].includes(index)
+      return mayHaveLost || (isSource && leastConfidence(line) < CERTAIN)
     })
     if (inDoubt.length === 0) continue
     await lookAt(inDoubt)

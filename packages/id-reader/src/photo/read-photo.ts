@@ -1,4 +1,13 @@
-import { enclose, findText, type Models, type Page, Picture, type Raster, recognise } from '@venue-door/ocr'
+import {
+  enclose,
+  findText,
+  findTextClosely,
+  type Models,
+  type Page,
+  Picture,
+  type Raster,
+  recognise,
+} from '@venue-door/ocr'
 import { fuller } from '../fuller'
 import { readCode } from '../read-code'
 import { hasEssentials, type PhotoReading, type ReadOptions } from '../reading'
@@ -28,7 +37,8 @@ export async function readPhoto(
   const read = async (found: Page) =>
     readPage(await uprightLines(found, (line, look) => recognise(models.recognise, picture, line, look)), options)
   let reading = await read(page)
-  if (!hasEssentials(reading)) reading = fuller(reading, await read(await findText(models.detect, picture, page)))
+  if (!hasEssentials(reading))
+    reading = fuller(reading, await read(await findTextClosely(models.detect, picture, page)))
   if (fromCode && !reading.fields.dob) reading = fromCode
   if (hasEssentials(reading)) return { reading, quality: 'ok' }
   const part = page.lines.length > 2 ? enclose(page.lines, page.angle, 0) : picture.whole

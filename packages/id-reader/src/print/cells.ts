@@ -29,6 +29,7 @@ export function confidencesOf({ text, characters }: Cell): number[] {
 /** A field's number at the start of some text. One that runs on into digits belongs to them, unless it has a dot. */
 const FIELD_NUMBER = /^(4 ?[A-D](?![A-Z]{2}\b)|5[AB]\b|[1-9](?=[.:)]|$| [A-Z]| \d{5})|[12](?=[A-Z][A-Z']))[.:) ]*/
 const TRAILING_FIELD_NUMBER = / (4[A-D]|5[AB]|[1-9](?=\.))[.:) ]*$/
+const NUMBER_BEFORE_LABEL = /(?<=\w{4}.* )(?:[39]|9A|1[25-9]) ?$/
 /** California and Texas set LN and FN so close to the name that no space is read. */
 const GLUED_NAME_LABELS: Record<string, Meaning> = { LN: 'familyName', FN: 'givenNames' }
 
@@ -60,6 +61,10 @@ function piecesOf({ text }: Line, numbering: Numbering, hasGluedLabels: boolean)
     const isNumberPrefix = phrase.meaning === 'maybeNumber' && /\d/.test(text.charAt(end))
     if (isNumberPrefix && pieces.some((other) => other.meaning === 'number' && other.end <= start)) continue
     pieces.push({ start, end, meaning: phrase.meaning, documentKind: phrase.documentKind })
+  }
+  for (const label of pieces.filter(({ meaning }) => meaning && numbering === 'northAmerican')) {
+    // As in "1234567 3 DOB", where the 3 is not the number's last digit.
+    label.start -= NUMBER_BEFORE_LABEL.exec(text.slice(0, label.start))?.[0].length ?? 0
   }
   for (const { start, end, before } of gapsBetween(text, pieces)) {
     pieces.push(...fieldNumbersIn(text.slice(start, end), start, numbering, before?.meaning !== undefined))

@@ -75,7 +75,7 @@ export function findExpiry(all: readonly CardDate[], dob: string | undefined, to
   const labelled = dates.filter(({ label }) => label === 'expiry').at(-1)
   const expiry = labelled ?? dates.at(-1)
   if (!expiry || !isSure(expiry) || (dob && expiry.value < dob)) return undefined
-  if (labelled) return dates.some(({ label, value }) => label === 'issued' && value > expiry.value) ? undefined : expiry
+  if (labelled) return dates.some(({ label, value }) => label !== 'expiry' && value > expiry.value) ? undefined : expiry
   const followsIssue = dob && dates.some(({ value }) => value < expiry.value && value > addMonths(dob, 12))
   return !expiry.label && ((expiry.hasFullYear && expiry.value > today) || followsIssue) ? expiry : undefined
 }

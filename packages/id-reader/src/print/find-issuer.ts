@@ -17,7 +17,7 @@ const US_WORDING = [/LICENSE/, /\d ?[LI1]BS?\b|\bWGT|\bWT\b/, /\d['’] ?-? ?\d\
 /** Anything less could be a person called Georgia, or a street. */
 const ENOUGH_EVIDENCE = 3
 const NAME_SKELETONS = ISSUERS.flatMap((issuer) => issuer.names.map((name) => ({ issuer, wanted: skeletonOf(name) })))
-const HEADING_WORDS = /STATE|COMMONWEALTH|GOVERNMENT|REPUBLI|DRIV|LICEN|AUSTRALIA|USA|CARD/
+const HEADING_WORDS = /STATE|COMMONWEALTH|GOVERNMENT|REPUBLI|DRIV|LICEN|AUSTRALIA|USA|CARD|DVLA/
 
 /** The issuers that a line names. "WEST VIRGINIA" does not also name Virginia. */
 export function issuersNamedIn(text: string): { issuer: Issuer; length: number }[] {
@@ -47,7 +47,8 @@ function evidenceIn(lines: readonly Line[]): Map<string, number> {
         : (subdivisionIssuer([country], code ?? otherCode ?? '') ?? [])
     })
     for (const id of address) addressed.add(id)
-    if (address.length > 0 || (STREET_LINE.test(text) && !/^\d[A-D]?\./.test(text))) continue
+    if (address.length > 0 || (STREET_LINE.test(text) && !/^\d[A-D]?\.|(?:19|20)\d\d.*(?:KINGDO|DVL?A)/.test(text)))
+      continue
     for (const { issuer, length } of issuersNamedIn(text)) {
       const isHeading = HEADING_WORDS.test(text) || (length > 8 && lettersAndDigits(text).length < length + 3)
       const weight = isHeading ? 3 : lettersAndDigits(text).length < length + 3 ? 2 : 1

@@ -47,11 +47,22 @@ function labelledPart(card: Card, meaning: Meaning): Cell[] {
 function neighbourOf(card: Card, half: readonly Cell[], usualSide: 1 | -1): Cell[] {
   for (const side of [usualSide, usualSide > 0 ? -1 : 1] as const) {
     const edge = side > 0 ? half.at(-1) : half[0]
-    const fits = (cell: Cell) => !!edge && isNameLike(card, cell) && areAligned(edge, cell) && areOneSize(edge, cell)
+    const fits = (cell: Cell) =>
+      !!edge &&
+      cell.line !== card.beside(cell, 1)?.line &&
+      isNameLike(card, cell) &&
+      areAligned(edge, cell) &&
+      areOneSize(edge, cell)
     const other = edge && card.stacked(edge, side, fits, side === usualSide ? PAST_A_LABEL : NEXT_LINE)
     if (other) return [other]
   }
   return []
+}
+
+/** The 1 before a family name, read as a letter. */
+function withoutMisreadOne(cell: Cell): Cell {
+  const length = /^[ILT]\.? /.exec(cell.text)?.[0].length ?? 0
+  return { ...cell, text: cell.text.slice(length), characters: cell.characters.slice(length) }
 }
 
 function labelledName(card: Card): Found | undefined {
@@ -66,7 +77,7 @@ function labelledName(card: Card): Found | undefined {
   family = family.filter((cell) => !given.includes(cell))
   if (given.length === 0 && family.length > 1) given = family.splice(1)
   if (given.length === 0) given = neighbourOf(card, family, 1)
-  if (family.length === 0) family = neighbourOf(card, given, -1)
+  if (family.length === 0) family = neighbourOf(card, given, -1).map(withoutMisreadOne)
   if (family.length > 0 && given.length > 0)
     return { value: joinNames([...given, ...family]), cells: [...given, ...family] }
   // Older cards put the whole name after one number, and some people have one name.
@@ -85,7 +96,7 @@ function scoreOf(card: Card, block: readonly Cell[], dobCell: Cell | undefined):
   const headsDob = next && next.line === dobCell?.line ? 2 : 0
   const linesAbove = card.cells.filter((cell) => middleOf(cell.box) < middleOf(first.box)).length
   const confidence = Math.min(...block.map(meanConfidence))
-  const isPlain = block.some(hasCapitalWord) ? 1 : 0
+  const isPlain = (block.some(hasCapitalWord) ? 1 : 0) + 0.4 * (block.length - 1)
   return headsAddress + headsDob + isPlain + 1.5 - (2 * linesAbove) / card.cells.length - 10 * (1 - confidence)
 }
 
@@ -98,13 +109,21 @@ function unlabelledName(card: Card, dobCell: Cell | undefined): Found | undefine
   const isSuburb = (cell: Cell) => card.stacked(cell, -1, isStreet, NEXT_LINE) !== undefined
   const free = new Set(
     card.cells.filter(
-      (cell) => isNameLike(card, cell) && !claimed.has(cell) && !isBesideHeading(cell) && !isSuburb(cell),
+      (cell) =>
+        isNameLike(card, cell) &&
+        !claimed.has(cell) &&
+        !card.cells.some(({ line, date }) => date && line === cell.line) &&
+        !isBesideHeading(cell) &&
+        !isSuburb(cell),
     ),
   )
   let best: (Found & { score: number }) | undefined
   for (const first of free) {
     const cells = withFollowingLines(card, first, (cell) => free.has(cell))
-    for (const cell of cells) free.delete(cell)
+    // A label too small to read may stand between the family name and the given names.
+    if (cells.length === 1 && !first.text.includes(' ')) {
+      cells.push(...neighbourOf(card, cells, 1).filter((cell) => free.has(cell) && cell.box.y > first.box.y))
+    }
     const value = nameInSpokenOrder(cells, card.issuer?.isGivenNameFirst ?? false)
     const score = scoreOf(card, cells, dobCell)
     if (/\S\S.* \S| \S\S/.test(value) && score > (best?.score ?? 1)) best = { value, cells, score }

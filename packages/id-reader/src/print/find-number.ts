@@ -14,7 +14,9 @@ const LEAST_CONFIDENCE = 0.45
 /** The number that a cell starts with: groups that hold digits, perhaps after a few letters. */
 function numberIn(cell: Cell): string | null {
   if (!isText(cell) || Math.min(...confidencesOf(cell)) < LEAST_CONFIDENCE) return null
-  const groups = cell.text.split(/[ -]+/)
+  // Small letters before a number are a scrap of other print.
+  const scrap = /\p{Ll}/u.test(cell.characters[1]?.printed ?? '') ? /^[A-Z]+ / : /^$/
+  const groups = cell.text.replace(scrap, '').split(/[ -]+/)
   const end = groups.findIndex((group, at) => !/\d/.test(group) && (at > 0 || group.length > 5))
   const number = lettersAndDigits(groups.slice(0, end < 0 ? undefined : end).join(''))
   const isDamagedDate = /\d\/\d+\/?\d|^\d\d?\.\d\d?\.\d+$/.test(cell.text)
@@ -52,11 +54,15 @@ function unlabelledNumber(card: Card, dob: string | undefined): Found | undefine
   return candidates.find(({ value }) => UK_NUMBER.test(value)) ?? candidates[0]
 }
 
+const shapeOf = (number: string): string => number.replace(/[A-Z]/g, 'A').replace(/\d/g, '9')
+
 /** Look-alikes are settled only where the issuer's numbers always have a letter, or a digit, in that place. */
 function inShape(number: string, shape: string | undefined): string {
+  // The label's last letter, run into the number.
+  if (/^[DL]/.test(number) && shapeOf(number.slice(1)) === shape) return number.slice(1)
   if (number.length !== shape?.length) return number
   const shaped = [...number].map((character, at) => (shape[at] === 'A' ? asLetters : asDigits)(character)).join('')
-  return shaped.replace(/[A-Z]/g, 'A').replace(/\d/g, '9') === shape ? shaped : number
+  return shapeOf(shaped) === shape ? shaped : number
 }
 
 /** The number that stays with the holder. A licence's card number changes at each reissue, so a ban on it would lapse. */
@@ -72,6 +78,6 @@ export function findNumber(
     unlabelledNumber(card, known.dob) ??
     (kind === 'licence' ? undefined : labelledNumber(card, 'personalNumber'))
   if (!found) return undefined
-  const value = card.issuer?.id === 'GB' ? mendUkNumber(found.value, known.fullName) : found.value
+  const value = (card.issuer?.id ?? 'GB') === 'GB' ? mendUkNumber(found.value, known.fullName) : found.value
   return { ...found, value: inShape(value, card.issuer?.numberShape) }
 }

@@ -25,6 +25,8 @@ export function matchAt(skeleton: string, start: number, wanted: string): { end:
   const opensAlike = skeleton[start] === wanted[0] || skeleton[start + 1] === wanted[1] || skeleton[start] === wanted[1]
   if (allowed === 0 || !opensAlike || skeleton.length - start < wanted.length - allowed) return null
   const read = skeleton.slice(start, start + wanted.length + allowed)
+  let lacking = 0
+  for (const letter of wanted) if (!read.includes(letter) && ++lacking > allowed) return null
   let edits = Array.from({ length: read.length + 1 }, (_, at) => at)
   for (const letter of wanted) {
     const next = [(edits[0] ?? 0) + 1]
@@ -53,8 +55,15 @@ function standsAlone({ text: label }: Phrase, line: string, { start, end }: Span
   if (read.replace(/[^A-Z]/g, '').length < lettersAndDigits(label).length / 2) return false
   if (label.length >= SHORT_LABEL + 2) return true
   // "A NO" and "N O'NEIL" are not the label "NO".
-  if (label.length <= 3 && /[A-Z\d] +[A-Z\d]/.test(read) && /^[A-Z]+$/.test(lettersAndDigits(read))) return false
+  if (
+    label.length <= 3 &&
+    line.charAt(end) !== ':' &&
+    /[A-Z\d] +[A-Z\d]/.test(read) &&
+    /^[A-Z]+$/.test(lettersAndDigits(read))
+  )
+    return false
   const after = line.slice(end)
+  if (/\d$/.test(read) && /^\d/.test(after) && !/\d/.test(label)) return false
   const endsWord = WORD_END.test(after) || (TAKES_ONE_LETTER.test(label) && /^[A-Z]\b/.test(after))
   return WORD_START.test(line.slice(0, start)) && (endsWord || label.length >= SHORT_LABEL)
 }
@@ -65,8 +74,9 @@ export function findPhrases(line: string, taken: readonly Span[]): FoundPhrase[]
   const skeleton = skeletonOf(line)
   const candidates: (FoundPhrase & { score: number })[] = []
   positions.forEach((start, at) => {
+    const startsWord = WORD_START.test(line.slice(0, start))
     for (const { phrase, wanted } of SKELETONS) {
-      const match = matchAt(skeleton, at, wanted)
+      const match = (startsWord || skeleton.startsWith(wanted, at)) && matchAt(skeleton, at, wanted)
       if (!match) continue
       const span = { start, end: (positions[match.end - 1] ?? start) + 1 }
       // "DRIVER LICENCE NO" is first of all a label.

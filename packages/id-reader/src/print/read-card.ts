@@ -53,7 +53,9 @@ export function readCard(lines: readonly Line[], options: ReadOptions): CardRead
   const reading = readingOf(
     'print',
     {
-      fullName: name?.value ?? null,
+      // Words with neither a date nor a number near them are not an ID's.
+      fullName:
+        dates.length > 0 || number || card.labels('name', 'familyName').length > 0 ? (name?.value ?? null) : null,
       dob: dob?.value ?? null,
       gender: gender?.value ?? null,
       idNumber: number?.value ?? null,

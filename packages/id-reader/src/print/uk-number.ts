@@ -9,7 +9,10 @@ const WOMENS_MONTH_OFFSET = 50
 export function mendUkNumber(read: string, fullName = ''): string {
   const start = asLetters(read.slice(0, 5))
   const words = plainCapitals(fullName).match(/[A-Z]{3,}/g) ?? []
-  const number = words.some((word) => start.startsWith(word.slice(0, 4))) ? start + read.slice(5) : read
+  const number =
+    words.some((word) => start.startsWith(word.slice(0, 4))) && read.length >= 16
+      ? start + asDigits(read.slice(5, 11)) + read.slice(11)
+      : read
   if (!/^.{16}(?:\d\d)?$/.test(number)) return number
   const tail = asLetters(number.slice(11, 13)) + asDigits(number.charAt(13)) + asLetters(number.slice(14, 16))
   const mended = start + asDigits(number.slice(5, 11)) + tail
