@@ -4,8 +4,8 @@ import { lettersAndDigits, plainCapitals } from '../text'
 
 /** A quick look first. The later ones cost more, and are kept for lines that matter. */
 const LOOKS: readonly Look[] = [
-  { heightPx: 32, stretch: 1.15, margin: 0.1, crop: 1 },
-  { heightPx: 48, stretch: 1.15, margin: 0.2, crop: 0.92 },
+  { heightPx: 32, stretch: 1.15, margin: 0.05, crop: 1 },
+  { heightPx: 32, stretch: 1.5, margin: 0.15, crop: 0.92 },
   { heightPx: 48, stretch: 1.45, margin: 0.1, crop: 0.8 },
 ]
 /** The confidence left in a character that two equally good looks read differently. */

@@ -9,12 +9,16 @@ const MOST_DOUBTFUL_LINES = 10
 /** Widths over heights. */
 const ZONE_ROW_ASPECT = 13
 const DATE_ASPECTS = { from: 3.2, to: 11 }
+const GENDER_ASPECT = 6.5
 const BATCH_LINES = 6
 const CERTAIN = 0.96
 
 const isUnread = ({ looks }: PageLine): boolean => looks.length === 0
 const leastConfidence = ({ read }: PageLine): number =>
   Math.min(...read.confidences.filter((_, at) => /\w/.test(read.text.charAt(at))))
+
+const lacksOnlyGender = (reading: IdReading): boolean =>
+  reading.source === 'print' && hasEssentials(reading) && reading.fields.idExpiry !== null && reading.issuer !== null
 
 /** Whether more reading could add nothing. */
 function isComplete({ reading, isCrossChecked }: TracedReading): boolean {
@@ -48,7 +52,7 @@ export async function readPage(all: readonly PageLine[], options: ReadOptions): 
   const couldCheckZone = ({ aspect, region }: PageLine) =>
     aspect > DATE_ASPECTS.from && aspect < DATE_ASPECTS.to && region.height > 0.7 * zoneHeight
   const isZoneGood = traced.reading.source === 'mrz' && hasEssentials(traced.reading)
-  const waiting = lines.filter((line) => isUnread(line) && (!isZoneGood || couldCheckZone(line)))
+  let waiting = lines.filter((line) => isUnread(line) && (!isZoneGood || couldCheckZone(line)))
   // The upper half is read whole, so that no line of a name is left out.
   let batch = isZoneGood ? BATCH_LINES : Math.ceil(waiting.length / 2)
   while (waiting.length > 0) {
@@ -56,6 +60,8 @@ export async function readPage(all: readonly PageLine[], options: ReadOptions): 
     traced = trace()
     if (isComplete(traced)) break
     batch = BATCH_LINES
+    // With only the gender left to find, the long lines are addresses and small print.
+    if (lacksOnlyGender(traced.reading)) waiting = waiting.filter(({ aspect }) => aspect < GENDER_ASPECT)
   }
 
   if (!hasEssentials(traced.reading) || !traced.reading.fields.idExpiry) {

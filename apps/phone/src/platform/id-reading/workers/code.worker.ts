@@ -10,6 +10,7 @@ expose({
   async decode(frame) {
     const pixels = pixelsOf(frame)
     await loaded
-    return findCode(pixels)
+    // A phone in dark mode may show its QR light on dark, which no card does.
+    return findCode(pixels, { tryInvert: true })
   },
 } satisfies CodeWorkerApi)

@@ -6,12 +6,13 @@ export async function loadCodeDecoder(wasmBinary: ArrayBuffer): Promise<void> {
   await prepareZXingModule({ overrides: { wasmBinary }, fireImmediately: true })
 }
 
-export async function findCode(image: Raster): Promise<string | null> {
+export async function findCode(image: Raster, { tryInvert } = { tryInvert: false }): Promise<string | null> {
   // The default text mode spells out control characters, which are a licence barcode's separators.
   const [code] = await readBarcodes(image as ImageData, {
     formats: ['QRCode', 'PDF417'],
     maxNumberOfSymbols: 1,
     textMode: 'Plain',
+    tryInvert,
   })
   return code?.isValid ? code.text : null
 }
