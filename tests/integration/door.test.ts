@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@venue-door/rules'
 import { expect, test, vi } from 'vitest'
 import { BAN, jpeg, PATRON } from '../../apps/server/test/harness'
 import { INCIDENT } from '../../apps/server/test/samples'
-import { OFFLINE } from '../support/test-phone'
+import { OFFLINE, only } from '../support/test-phone'
 import { startWorld } from '../support/world'
 
 const { server, openVenue } = await startWorld()
@@ -79,7 +79,7 @@ test('case 4: a phone that is 24 hours fast, synced once and now offline', async
 test('what was dated by a clock that jumped ahead stays ahead of later records in the log', async () => {
   const { addPhone, storedEntries, time } = await openVenue()
   const phone = await addPhone()
-  phone.wire = (request, deliver) => (request.url.endsWith('/push') ? OFFLINE() : deliver())
+  phone.wire = only('/push', OFFLINE)
   phone.clockErrorMs = 3 * HOUR_MS
   const first = await phone.allow()
   expect(phone.state.sync.clockWarning).toBe('jumped')

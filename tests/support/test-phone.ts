@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { setImmediate } from 'node:timers/promises'
 import {
   type ClientState,
   type DoorClient,
@@ -35,6 +36,21 @@ export type Wire = (
 
 export const ONLINE: Wire = (_request, deliver) => deliver()
 export const OFFLINE: Wire = () => Promise.reject(new Error('No network'))
+
+/** `wire` for the requests whose address includes `part`, and a good network for the rest. */
+export const only =
+  (part: string, wire: Wire): Wire =>
+  (request, deliver) =>
+    request.url.includes(part) ? wire(request, deliver) : deliver()
+
+export const answering =
+  (status: number, body: object | string): Wire =>
+  async () =>
+    responseOf(status, typeof body === 'string' ? body : JSON.stringify(body))
+
+export const LOSING_REPLIES: Wire = (request, deliver) => deliver().then(() => OFFLINE(request, deliver))
+export const LOGIN_PAGE = answering(200, '<!doctype html><title>Free Wi-Fi</title>')
+export const SILENT: Wire = () => new Promise(() => undefined)
 
 export interface PhoneOptions {
   time: FakeTime
@@ -143,7 +159,16 @@ export class TestPhone {
     return this.client.syncNow()
   }
 
+  /** Whether the text is anywhere in the database's tables. */
+  holds(text: string): boolean {
+    const tables = this.db.all("select name from sqlite_schema where type = 'table'")
+    return tables.some(({ name }) => JSON.stringify(this.db.all(`select * from ${name}`)).includes(text))
+  }
+
   rowCount(table: string): number {
     return Number(this.db.get(`select count(*) as count from ${table}`)?.count)
   }
 }
+
+/** Lets all that needs neither the server nor a timer happen. */
+export const settle = (): Promise<void> => setImmediate()

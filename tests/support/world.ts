@@ -1,8 +1,8 @@
 /** One real server for a test file, with a new venue and phones for each test. */
-import { randomBytes } from 'node:crypto'
 import type { BanRecord, PatronEntry } from '@venue-door/protocol'
 import { afterAll, afterEach } from 'vitest'
 import { writeVenue } from '../../apps/server/src/features/venue/write-venue'
+import type { ServerOptions } from '../../apps/server/src/server'
 import { PASSWORD, START, startTestServer, type TestGuard } from '../../apps/server/test/harness'
 import { FakeTime } from './fake-time'
 import { deliverTo, type PhoneOptions, SERVER_URL, TestPhone } from './test-phone'
@@ -10,9 +10,9 @@ import { deliverTo, type PhoneOptions, SERVER_URL, TestPhone } from './test-phon
 export const signInOn = (phone: TestPhone, { email }: { email: string }): Promise<void> =>
   phone.client.signIn(SERVER_URL, { email, password: PASSWORD })
 
-export async function startWorld() {
+export async function startWorld(options: Partial<ServerOptions> = {}) {
   let time = new FakeTime(START)
-  const server = await startTestServer({ clock: { nowMs: () => time.nowMs() }, signingSecret: randomBytes(32) })
+  const server = await startTestServer({ clock: { nowMs: () => time.nowMs() }, logLevel: 'silent', ...options })
   const phones: TestPhone[] = []
   afterEach(() => {
     for (const phone of phones.splice(0)) {
@@ -34,8 +34,8 @@ export async function startWorld() {
     const ivo = await addGuard('Ivo Marsh')
 
     /** Signed in, unless the guard is `null`. */
-    async function addPhone(guard: TestGuard | null = ivo, options: Partial<PhoneOptions> = {}): Promise<TestPhone> {
-      const phone = new TestPhone({ time, deliver: (request) => deliverTo(server.app, request), ...options })
+    async function addPhone(guard: TestGuard | null = ivo, device: Partial<PhoneOptions> = {}): Promise<TestPhone> {
+      const phone = new TestPhone({ time, deliver: (request) => deliverTo(server.app, request), ...device })
       phones.push(phone)
       await phone.open()
       if (guard) await signInOn(phone, guard)

@@ -31,7 +31,7 @@ export function isRefusal(error: unknown, ...codes: ErrorCode[]): error is Refus
 
 /** One spelling for an address however it is typed, since it names what the phone keeps for that server. */
 export function toServerUrl(typed: string): string {
-  const address = /^(?:(https?):\/\/)?([^\s/?#@]+)(\/[^\s?#]*)?$/i.exec(typed.trim())
+  const address = /^(?:(https?):\/\/)?([^\s/?#@]*[^\s/?#@:])(\/[^\s?#]*)?$/i.exec(typed.trim())
   if (!address) throw new Refusal('invalid', "Enter the server's address, such as door.example.com", 'serverUrl')
   const [, scheme = 'https', host = '', path = ''] = address
   const origin = `${scheme}://${host}`.toLowerCase().replace(/^(https:.*):443$|^(http:.*):80$/, '$1$2')

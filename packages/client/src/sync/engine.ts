@@ -29,6 +29,7 @@ export class Engine {
   private readonly checkIns: Loop
   private readonly retries: Loop
   private readonly afterPulls: Loop
+  private catchingUp = Promise.resolve()
   private forgottenAtMs = -Infinity
 
   constructor(private readonly device: Device) {
@@ -74,6 +75,7 @@ export class Engine {
   async syncNow(): Promise<void> {
     const { loop } = this.puller
     await Promise.all([loop.run(), this.checkIns.run(), this.sendEverything()])
+    await this.catchingUp
     if (this.puller.failure === null) await loop.run()
     await Promise.all([this.ticks.run(), this.afterPulls.run()])
   }
@@ -89,7 +91,7 @@ export class Engine {
 
   private onPulled({ site }: Session, { reset, changes }: Pull, isReconnection: boolean): void {
     const sync = this.syncOf(site)
-    if (isReconnection || reset === 'rewound') void sync.sendEverything()
+    if (isReconnection || reset === 'rewound') this.catchingUp = sync.sendEverything()
     else if (site.outbox.items.some(isSent)) void sync.uploader.loop.run()
     const hasChanged = [changes.bans, changes.entries].some((part) => part.rows.length + part.removedIds.length > 0)
     if (hasChanged || reset || isReconnection) void sync.photoCache.loop.run()
@@ -158,7 +160,8 @@ export class Engine {
     device.publish()
     await this.wipeStaleSites()
     for (const [site, { photoCache }] of this.syncs) {
-      if (site.state.isWiped) await site.forgetDelivered()
+      // With a full session the next pull ends the wipe, and what is sent meanwhile is kept as usual.
+      if (site.state.isWiped && this.sessionAt(site)?.mode !== 'full') await site.forgetDelivered()
       photoCache.noteNight(site.view()?.night)
     }
     if (device.connection !== 'online' || !this.accounts.session) {
