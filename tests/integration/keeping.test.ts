@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@venue-door/rules'
 import { describe, expect, test } from 'vitest'
 import { BAN, jpeg, PATRON } from '../../apps/server/test/harness'
+import { INCIDENT } from '../../apps/server/test/samples'
 import { snapshotOf } from '../support/rewind'
 import { OFFLINE, only } from '../support/test-phone'
 import { signInOn, startWorld } from '../support/world'
@@ -71,6 +72,21 @@ describe('case 29: the server is restored from a backup', () => {
     expect(await storedEntries()).toHaveLength(1)
     await (await phone.restart()).reconnect()
     expect(await storedEntries()).toHaveLength(2)
+  })
+
+  test('a note that was refused because its incident was lost follows the incident back', async () => {
+    const phone = await (await openVenue()).addPhone()
+    const restore = await snapshotOf(server.db)
+    const recordId = await phone.submit('incident.record', INCIDENT)
+    await phone.client.syncNow()
+    phone.wire = only('/pull', OFFLINE)
+    await restore()
+    await phone.submit('incident.note', { recordId, text: 'Police attended' })
+    await phone.client.syncNow()
+    expect(phone.state.attention).toMatchObject([{ message: 'The server has no such incident' }])
+    await phone.reconnect()
+    expect(phone.state).toMatchObject({ attention: [], sync: { unsentCount: 0 } })
+    expect(phone.view.incidents).toMatchObject([{ number: 1, additions: [{ text: 'Police attended' }] }])
   })
 
   test('a photo that alone was lost is sent again', async () => {

@@ -14,7 +14,7 @@ function deltaOf({ type, data }: Deed): number {
 }
 
 /** At every step, whatever has gone wrong: a guard's own records never vanish, double, or come back once deleted. */
-export function checkScreens({ phones, deeds }: Night): void {
+export function checkScreens({ phones, deeds, setAside }: Night): void {
   for (const phone of phones) {
     const { view, sync } = phone.state
     if (!view) continue
@@ -22,7 +22,8 @@ export function checkScreens({ phones, deeds }: Night): void {
       expect(new Set(idsOf(rows)).size, 'a record shows twice').toBe(rows.length)
     }
     const saved = deeds.filter((deed) => deed.phone === phone && deed.outcome === 'saved')
-    const deleted = saved.filter(({ type }) => type === 'inspection.delete').map(({ data }) => data.recordId)
+    const deletions = saved.filter(({ type, id }) => type === 'inspection.delete' && !setAside.has(id))
+    const deleted = deletions.map(({ data }) => data.recordId)
     const returned = idsOf(view.inspections).filter((id) => deleted.includes(id))
     expect(returned, 'a deleted inspection shows').toEqual([])
     // A wiped phone shows only what is unsent.

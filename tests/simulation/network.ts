@@ -54,7 +54,8 @@ export class Network {
   /** Moves one request or one late reply, in any order, and perhaps badly. */
   async step(): Promise<void> {
     const { random, calls, lateReplies } = this
-    if (lateReplies.length > 0 && random.chance(15)) return lateReplies.splice(random.below(lateReplies.length), 1)[0]?.()
+    if (lateReplies.length > 0 && random.chance(15))
+      return lateReplies.splice(random.below(lateReplies.length), 1)[0]?.()
     const [call] = calls.length > 0 ? calls.splice(random.below(calls.length), 1) : []
     if (!call) return
     const fate = random.weighted(FATES)
@@ -72,7 +73,7 @@ export class Network {
   }
 
   /** Delivers everything faithfully, until the phones have no more to say. */
-  async drain(maxRequests = 5_000): Promise<void> {
+  async drain(maxRequests = 1_000): Promise<void> {
     for (const arrive of this.lateReplies.splice(0)) arrive()
     for (let count = 0; count < maxRequests; count++) {
       await settle()

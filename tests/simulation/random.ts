@@ -30,6 +30,8 @@ export class Random {
       .replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-')
 
   private bytes(): Buffer {
-    return createHash('sha256').update(`${this.seed}:${this.draws++}`).digest()
+    return createHash('sha256')
+      .update(`${this.seed}:${this.draws++}`)
+      .digest()
   }
 }

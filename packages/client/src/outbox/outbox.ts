@@ -1,6 +1,6 @@
 import type { Command } from '@venue-door/protocol'
 import { type Database, type Priority, runForAll, type Transaction } from '../store/database'
-import { isSent, type OutboxItem, queuedAfresh, recordIdOf } from './item'
+import { type OutboxItem, queuedAfresh, recordIdOf } from './item'
 
 export interface NewItem {
   authorId: string
@@ -82,11 +82,14 @@ export class Outbox {
     tx.onCommit(() => this.remember([], items))
   }
 
-  /** Queues all that was ever sent, with its photos. The server ignores what it still has. */
+  /**
+   * Queues everything again, with its photos, and the server ignores what it still has. Refused commands go too, since
+   * one may have been refused only because its record was lost.
+   */
   async sendAgain(tx: Transaction): Promise<void> {
     const sql = 'select json from outbox where site_id = ? and kept_since is not null'
     const kept = parseItems(await tx.all(sql, [this.siteId]))
-    await this.put(tx, [...kept, ...this.items.filter(isSent)].map(queuedAfresh))
+    await this.put(tx, [...kept, ...this.items].map(queuedAfresh))
   }
 
   async remove(tx: Transaction, items: readonly OutboxItem[]): Promise<void> {

@@ -76,8 +76,8 @@ export class Pusher {
     let characters = 0
     for (const item of outbox.items) {
       if (item.status !== 'queued' || !this.couriers.canSendFor(item.authorId)) continue
-      const maker = outbox.get(recordIdOf(item.command))
-      if (maker && maker !== item && !isSent(maker) && !batch.has(maker)) continue
+      const maker = this.unsentMakerOf(item)
+      if (maker && !batch.has(maker)) continue
       author ??= item.authorId
       characters += JSON.stringify(item.command).length
       if (item.authorId !== author || batch.size === this.batchLimit || characters > MAX_BATCH_CHARACTERS) break
@@ -93,21 +93,31 @@ export class Pusher {
     return []
   }
 
+  /** For a later command on a record, the one that makes the record, if the server does not have that yet. */
+  private unsentMakerOf(item: OutboxItem): OutboxItem | undefined {
+    const maker = this.site.outbox.get(recordIdOf(item.command))
+    return maker && maker.seq !== item.seq && !isSent(maker) ? maker : undefined
+  }
+
   private async send(authorId: string, batch: OutboxItem[]): Promise<void> {
     const { site } = this
     const commands = batch.map(({ command }) => command)
-    const reply = await this.couriers.call(authorId, pushRoute, { commands, pushMark: site.state.pushMark })
+    const { pushMark } = site.state
+    const reply = await this.couriers.call(authorId, pushRoute, { commands, pushMark })
     const results = new Map(reply.results.map((result) => [result.localId, result]))
     if (commands.some(({ localId }) => !results.has(localId))) throw new Unreachable()
 
     await this.device.db.write(async (tx) => {
+      // The server repeats a mark that it has lost. If a pull has dealt with that meanwhile, keeping the mark would
+      // start the recovery over, for ever. So the batch goes again, and earns a mark of its own.
+      if (reply.pushMark === pushMark && site.state.pushMark !== pushMark) return
       await site.save(tx, { pushMark: reply.pushMark })
       await site.outbox.change(tx, results.keys(), (item) => {
         const { localId } = item.command
         const result = results.get(localId)
         if (result?.status === 'applied') return { ...item, status: 'sent', message: '' }
-        const makerId = recordIdOf(item.command)
-        const waitsWithMaker = makerId !== localId && results.get(makerId)?.status === 'refused'
+        const maker = this.unsentMakerOf(item)
+        const waitsWithMaker = maker && results.get(maker.command.localId)?.status !== 'applied'
         return waitsWithMaker ? item : { ...item, status: 'refused', message: result?.message ?? 'It was refused' }
       })
     })

@@ -47,7 +47,10 @@ export class Replica {
         return row
       }
     this.collections = {
-      guards: new Collection((a, b) => a.displayName.localeCompare(b.displayName), layOver('guards')),
+      guards: new Collection(
+        (a, b) => a.displayName.localeCompare(b.displayName) || compare(a.id, b.id),
+        layOver('guards'),
+      ),
       bans: new Collection<BanRecord>(newestCreated, layOver('bans'), this.banIndex),
       entries: new Collection<PatronEntry>(newestHappening, layOver('entries'), this.entryIndex),
       counterEvents: new Collection<RecordOf<'counterEvents'>>(newestHappening, layOver('counterEvents')),
