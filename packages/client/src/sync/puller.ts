@@ -14,6 +14,8 @@ const TIMEOUT_MS = 10_000
 /** For a large page on a slow network. Most tries stay short, so that a dead network is soon noticed. */
 const LONG_TIMEOUT_MS = 60_000
 const LONG_TRY_EVERY = 4
+const BACKLOG_ITEMS = 50
+const BACKLOG_NUDGE_MS = 500
 
 export function connectionAfter(error: unknown): SyncStatus['connection'] {
   if (isRefusal(error, 'app_too_old')) return 'app-too-old'
@@ -27,6 +29,7 @@ export class Puller {
   /** Why the last round failed, if it did. */
   failure: unknown = null
   private failures = 0
+  private cancelHeldNudge: (() => void) | null = null
 
   constructor(
     private readonly device: Device,
@@ -34,8 +37,24 @@ export class Puller {
     private readonly onPulled: (session: Session, pull: Pull, isReconnection: boolean) => void,
   ) {
     this.loop = new Loop(device, 'sync', () => this.round())
-    this.live = new Live(device.ports, () => void this.loop.run())
-    device.onClose(() => this.live.close())
+    this.live = new Live(device.ports, () => this.onNudge())
+    device.onClose(() => {
+      this.live.close()
+      this.cancelHeldNudge?.()
+    })
+  }
+
+  /** Each photo that this phone uploads nudges it too, and a pull for every one would slow a long backlog. */
+  private onNudge(): void {
+    const backlog = this.session()?.site.outbox.items.length ?? 0
+    if (backlog < BACKLOG_ITEMS) {
+      void this.loop.run()
+      return
+    }
+    this.cancelHeldNudge ??= this.device.ports.clock.after(BACKLOG_NUDGE_MS, () => {
+      this.cancelHeldNudge = null
+      void this.loop.run()
+    })
   }
 
   private async round(): Promise<number | null> {
