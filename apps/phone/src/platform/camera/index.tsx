@@ -1,0 +1,27 @@
+import { CameraView, useCameraPermissions } from 'expo-camera'
+import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react'
+import { StyleSheet } from 'react-native'
+import { stillFromFile } from './still'
+import type { CameraProps } from './types'
+
+export function Camera({ ref, isTorchOn, onCode, onStatus }: CameraProps): ReactNode {
+  const view = useRef<CameraView>(null)
+  const [permission] = useCameraPermissions({ request: true })
+  useEffect(() => {
+    if (permission?.status === 'denied') onStatus('denied')
+  }, [permission, onStatus])
+  useImperativeHandle(ref, () => ({
+    async takeStill() {
+      const picture = await view.current?.takePictureAsync({ shutterSound: false, quality: 0.9 })
+      if (!picture) throw new Error('The camera took no photo. Try again.')
+      return stillFromFile(picture.uri, picture.width, picture.height)
+    },
+  }))
+  if (!permission?.granted) return null
+  return (
+    <CameraView ref={view} style={StyleSheet.absoluteFill} animateShutter={false} enableTorch={isTorchOn}
+      barcodeScannerSettings={{ barcodeTypes: ['qr', 'pdf417'] }}
+      onBarcodeScanned={onCode && (({ raw, data }) => onCode(raw ?? data))}
+      onCameraReady={() => onStatus('ready')} onMountError={() => onStatus('denied')} />
+  )
+}

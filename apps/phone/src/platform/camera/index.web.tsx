@@ -1,0 +1,52 @@
+import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react'
+import { decodeFrame } from '../id-reading/decode-frame.web'
+import { stillFromImage } from './canvas-still.web'
+import type { CameraProps } from './types'
+
+const FRAME_GAP_MS = 80
+const VIDEO = { facingMode: 'environment', width: { ideal: 1920 }, height: { ideal: 1080 } }
+
+export function Camera({ ref, isTorchOn, onCode, onStatus }: CameraProps): ReactNode {
+  const video = useRef<HTMLVideoElement>(null)
+  const [stream, setStream] = useState<MediaStream | null>(null)
+  const reportCode = useEffectEvent((text: string) => onCode?.(text))
+  const isScanning = onCode !== undefined
+
+  useEffect(() => {
+    const opening = navigator.mediaDevices.getUserMedia({ video: VIDEO })
+    opening.then(setStream, () => onStatus('denied'))
+    const stop = (opened: MediaStream): void => {
+      for (const track of opened.getTracks()) track.stop()
+    }
+    return () => void opening.then(stop, () => undefined)
+  }, [onStatus])
+
+  useEffect(() => {
+    if (video.current) video.current.srcObject = stream
+  }, [stream])
+
+  useEffect(() => {
+    const advanced = [{ torch: isTorchOn } as MediaTrackConstraintSet]
+    // Many cameras have no torch.
+    stream?.getVideoTracks()[0]?.applyConstraints({ advanced }).catch(() => undefined)
+  }, [stream, isTorchOn])
+
+  useEffect(() => {
+    let isCurrent = isScanning
+    async function scan(): Promise<void> {
+      while (isCurrent && video.current) {
+        // There is no frame until the stream has started.
+        const text = await createImageBitmap(video.current).then(decodeFrame).catch(() => null)
+        if (text && isCurrent) reportCode(text)
+        await new Promise((resolve) => setTimeout(resolve, FRAME_GAP_MS))
+      }
+    }
+    void scan()
+    return () => {
+      isCurrent = false
+    }
+  }, [isScanning])
+
+  useImperativeHandle(ref, () => ({ takeStill: () => stillFromImage(video.current as HTMLVideoElement) }))
+  return <video ref={video} autoPlay muted playsInline onPlaying={() => onStatus('ready')} style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }} />
+}

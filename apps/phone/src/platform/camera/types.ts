@@ -1,0 +1,25 @@
+import type { Ref } from 'react'
+
+export interface Still {
+  /** At full size, for reading and showing. */
+  uri: string
+  width: number
+  height: number
+  /** The smaller copy that is stored. */
+  jpeg: Uint8Array
+  release(): void
+}
+
+export const STORED_PHOTO = { longSidePixels: 1_280, quality: 0.75 }
+
+export interface CameraHandle {
+  takeStill(): Promise<Still>
+}
+
+export interface CameraProps {
+  ref: Ref<CameraHandle>
+  isTorchOn: boolean
+  /** Frames are searched for codes only while this is given. */
+  onCode?: (text: string) => void
+  onStatus(status: 'ready' | 'denied'): void
+}

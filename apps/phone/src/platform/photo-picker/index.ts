@@ -1,0 +1,10 @@
+import { launchCamera } from 'react-native-image-picker'
+import { stillFromFile } from '../camera/still'
+import type { PickPhoto } from './types'
+
+export const pickPhoto: PickPhoto = async () => {
+  const { assets, errorCode } = await launchCamera({ mediaType: 'photo', saveToPhotos: false })
+  const { uri, width, height } = assets?.[0] ?? {}
+  if (uri && width && height) return stillFromFile(uri, width, height)
+  return errorCode ? 'refused' : 'cancelled'
+}

@@ -1,0 +1,28 @@
+import { useRef, useState } from 'react'
+
+export interface Action {
+  /** Ignored while another is running, so a double tap acts once. */
+  run(work: () => Promise<unknown>): Promise<void>
+  isBusy: boolean
+  error: string | null
+}
+
+export function useAction(): Action {
+  const isRunning = useRef(false)
+  const [isBusy, setIsBusy] = useState(false)
+  const [error, setError] = useState<string | null>(null)
+  async function run(work: () => Promise<unknown>): Promise<void> {
+    if (isRunning.current) return
+    isRunning.current = true
+    setIsBusy(true)
+    setError(null)
+    try {
+      await work()
+    } catch (failure) {
+      setError(failure instanceof Error ? failure.message : 'That did not work. Try again.')
+    }
+    isRunning.current = false
+    setIsBusy(false)
+  }
+  return { run, isBusy, error }
+}

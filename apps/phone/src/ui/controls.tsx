@@ -1,0 +1,63 @@
+import type { LucideIcon } from 'lucide-react-native'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import type { ReactNode } from 'react'
+import { Pressable, View, type ViewStyle } from 'react-native'
+import { Text } from './text'
+import { colors, layout, type Tone, tones } from './theme'
+
+interface ButtonProps {
+  label: string
+  onPress(): void
+  tone?: Tone
+  icon?: LucideIcon
+  hidesLabel?: boolean
+  isDoorSize?: boolean
+  disabled?: boolean
+  style?: ViewStyle
+}
+
+export function Button({ label, onPress, tone = 'plain', icon: Icon, hidesLabel, isDoorSize, disabled, style }: ButtonProps): ReactNode {
+  const { ground, ink } = tones[tone]
+  const side = isDoorSize ? 64 : 48
+  const shape: ViewStyle = { minHeight: side, minWidth: side, justifyContent: 'center', gap: 6, paddingHorizontal: 10, borderRadius: 2, backgroundColor: ground }
+  return (
+    <Pressable role="button" aria-label={label} disabled={disabled} onPress={onPress} style={({ pressed }) => [layout.row, shape, { opacity: disabled ? 0.35 : pressed ? 0.7 : 1 }, style]}>
+      {Icon && <Icon color={ink} size={24} />}
+      {!hidesLabel && <Text kind="strong" color={ink} style={{ flexShrink: 1, textAlign: 'center' }}>{label}</Text>}
+    </Pressable>
+  )
+}
+
+interface RowProps {
+  lead?: ReactNode
+  title: string
+  detail?: string
+  end?: ReactNode
+  onPress?(): void
+}
+
+export function Row({ lead, title, detail, end, onPress }: RowProps): ReactNode {
+  const shape = [layout.row, layout.ruled, { minHeight: 60, paddingHorizontal: 12, paddingVertical: 8 }]
+  const content = (
+    <>
+      {lead}
+      <View style={layout.fill}>
+        <Text kind="strong">{title}</Text>
+        {detail ? <Text kind="quiet">{detail}</Text> : null}
+      </View>
+      {end}
+    </>
+  )
+  if (!onPress) return <View style={shape}>{content}</View>
+  return (
+    <Pressable role="button" onPress={onPress} style={({ pressed }) => [shape, pressed && { backgroundColor: colors.raised }]}>
+      {content}
+      <ChevronRight color={colors.quiet} size={20} />
+    </Pressable>
+  )
+}
+
+export function Banner({ tone = 'plain', children }: { tone?: Tone; children: string | null | false }): ReactNode {
+  if (!children) return null
+  return <Text role="alert" color={tones[tone].ink} style={{ backgroundColor: tones[tone].ground, paddingHorizontal: 12, paddingVertical: 6 }}>{children}</Text>
+}
