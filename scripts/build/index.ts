@@ -28,6 +28,14 @@ async function buildIfStale(name: string, source: string, make: (outDir: string)
 }
 
 await buildIfStale('server', 'apps/server/src', (outdir) =>
-  build({ entryPoints: ['apps/server/src/cli.ts'], outdir, bundle: true, platform: 'node', format: 'esm', target: 'node20', external: Object.keys(dependencies) }),
+  build({
+    entryPoints: ['apps/server/src/cli.ts'],
+    outdir,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(dependencies),
+  }),
 )
 await buildIfStale('web', 'apps/phone', buildWeb)

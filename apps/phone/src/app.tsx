@@ -25,14 +25,19 @@ async function openClient(): Promise<DoorClient> {
 
 function Root(): ReactNode {
   const [setupToken, setSetupToken] = useState(device.setupToken)
-  const guardId = useClientState(({ session, view }) => (view && session.status === 'signed-in' ? session.guard.id : null))
+  const guardId = useClientState(({ session, view }) =>
+    view && session.status === 'signed-in' ? session.guard.id : null,
+  )
   if (setupToken) return <SetupScreen token={setupToken} onDone={() => setSetupToken(null)} />
   // Keyed by guard, so that the next one sees nothing half-done of the last.
   return guardId ? <Navigation key={guardId} /> : <SignInScreen />
 }
 
 export function App(): ReactNode {
-  const [areFontsLoaded, fontError] = useFonts({ [fonts.regular]: AtkinsonHyperlegibleNext_400Regular, [fonts.bold]: AtkinsonHyperlegibleNext_700Bold })
+  const [areFontsLoaded, fontError] = useFonts({
+    [fonts.regular]: AtkinsonHyperlegibleNext_400Regular,
+    [fonts.bold]: AtkinsonHyperlegibleNext_700Bold,
+  })
   const [client, setClient] = useState<DoorClient | null>(null)
   const [failure, setFailure] = useState<string | null>(null)
   useEffect(() => {
@@ -42,9 +47,13 @@ export function App(): ReactNode {
     <SafeAreaProvider>
       <StatusBar style="light" />
       {client && (areFontsLoaded || fontError) ? (
-        <ClientContext value={client}><Root /></ClientContext>
+        <ClientContext value={client}>
+          <Root />
+        </ClientContext>
       ) : (
-        <Screen><Empty>{failure ?? 'Opening…'}</Empty></Screen>
+        <Screen>
+          <Empty>{failure ?? 'Opening…'}</Empty>
+        </Screen>
       )}
     </SafeAreaProvider>
   )

@@ -24,7 +24,16 @@ import type { Routes } from './routes'
 
 const Tab = createBottomTabNavigator<Routes>()
 const Stack = createNativeStackNavigator<Routes>()
-const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, primary: colors.sign, background: colors.ground, card: colors.ground, border: colors.rule } }
+const THEME = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.sign,
+    background: colors.ground,
+    card: colors.ground,
+    border: colors.rule,
+  },
+}
 const DESK_WIDTH = 900
 
 function tab(Icon: LucideIcon, tabBarLabel: string): BottomTabNavigationOptions {

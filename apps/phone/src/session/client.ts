@@ -10,7 +10,10 @@ export function useClient(): DoorClient {
 /** `select` must return a part of the state, or a plain value. */
 export function useClientState<T>(select: (state: ClientState) => T): T {
   const client = useClient()
-  return useSyncExternalStore((listener) => client.subscribe(listener), () => select(client.getState()))
+  return useSyncExternalStore(
+    (listener) => client.subscribe(listener),
+    () => select(client.getState()),
+  )
 }
 
 /** For signed-in screens. At sign-out it keeps the last view for the instant before they unmount. */

@@ -16,14 +16,41 @@ interface ButtonProps {
   style?: ViewStyle
 }
 
-export function Button({ label, onPress, tone = 'plain', icon: Icon, hidesLabel, isDoorSize, disabled, style }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  onPress,
+  tone = 'plain',
+  icon: Icon,
+  hidesLabel,
+  isDoorSize,
+  disabled,
+  style,
+}: ButtonProps): ReactNode {
   const { ground, ink } = tones[tone]
   const side = isDoorSize ? 64 : 48
-  const shape: ViewStyle = { minHeight: side, minWidth: side, justifyContent: 'center', gap: 6, paddingHorizontal: 10, borderRadius: 2, backgroundColor: ground }
+  const shape: ViewStyle = {
+    minHeight: side,
+    minWidth: side,
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    borderRadius: 2,
+    backgroundColor: ground,
+  }
   return (
-    <Pressable role="button" aria-label={label} disabled={disabled} onPress={onPress} style={({ pressed }) => [layout.row, shape, { opacity: disabled ? 0.35 : pressed ? 0.7 : 1 }, style]}>
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={({ pressed }) => [layout.row, shape, { opacity: disabled ? 0.35 : pressed ? 0.7 : 1 }, style]}
+    >
       {Icon && <Icon color={ink} size={24} />}
-      {!hidesLabel && <Text kind="strong" color={ink} style={{ flexShrink: 1, textAlign: 'center' }}>{label}</Text>}
+      {!hidesLabel && (
+        <Text kind="strong" color={ink} style={{ flexShrink: 1, textAlign: 'center' }}>
+          {label}
+        </Text>
+      )}
     </Pressable>
   )
 }
@@ -50,7 +77,11 @@ export function Row({ lead, title, detail, end, onPress }: RowProps): ReactNode 
   )
   if (!onPress) return <View style={shape}>{content}</View>
   return (
-    <Pressable role="button" onPress={onPress} style={({ pressed }) => [shape, pressed && { backgroundColor: colors.raised }]}>
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [shape, pressed && { backgroundColor: colors.raised }]}
+    >
       {content}
       <ChevronRight color={colors.quiet} size={20} />
     </Pressable>
@@ -59,5 +90,13 @@ export function Row({ lead, title, detail, end, onPress }: RowProps): ReactNode 
 
 export function Banner({ tone = 'plain', children }: { tone?: Tone; children: string | null | false }): ReactNode {
   if (!children) return null
-  return <Text role="alert" color={tones[tone].ink} style={{ backgroundColor: tones[tone].ground, paddingHorizontal: 12, paddingVertical: 6 }}>{children}</Text>
+  return (
+    <Text
+      role="alert"
+      color={tones[tone].ink}
+      style={{ backgroundColor: tones[tone].ground, paddingHorizontal: 12, paddingVertical: 6 }}
+    >
+      {children}
+    </Text>
+  )
 }

@@ -6,26 +6,54 @@ import { Button } from './controls'
 import { Text } from './text'
 import { colors, layout } from './theme'
 
-export function Screen({ title, onBack, children }: { title?: string; onBack?(): void; children: ReactNode }): ReactNode {
+export function Screen({
+  title,
+  onBack,
+  children,
+}: {
+  title?: string
+  onBack?(): void
+  children: ReactNode
+}): ReactNode {
   return (
-    <SafeAreaView edges={onBack ? undefined : ['top', 'left', 'right']} style={[layout.fill, { backgroundColor: colors.ground }]}>
+    <SafeAreaView
+      edges={onBack ? undefined : ['top', 'left', 'right']}
+      style={[layout.fill, { backgroundColor: colors.ground }]}
+    >
       {title && (
-        <View style={[layout.row, { backgroundColor: colors.sign, minHeight: 56, gap: 0, paddingHorizontal: onBack ? 0 : 12 }]}>
+        <View
+          style={[
+            layout.row,
+            { backgroundColor: colors.sign, minHeight: 56, gap: 0, paddingHorizontal: onBack ? 0 : 12 },
+          ]}
+        >
           {onBack && <Button label="Back" icon={ArrowLeft} hidesLabel tone="sign" onPress={onBack} />}
-          <Text role="heading" kind="title" color={colors.ground} numberOfLines={1}>{title}</Text>
+          <Text role="heading" kind="title" color={colors.ground} numberOfLines={1}>
+            {title}
+          </Text>
         </View>
       )}
-      <KeyboardAvoidingView behavior="padding" style={[layout.fill, layout.column]}>{children}</KeyboardAvoidingView>
+      <KeyboardAvoidingView behavior="padding" style={[layout.fill, layout.column]}>
+        {children}
+      </KeyboardAvoidingView>
     </SafeAreaView>
   )
 }
 
 export function Scroll({ children }: { children: ReactNode }): ReactNode {
-  return <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.stack}>{children}</ScrollView>
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.stack}>
+      {children}
+    </ScrollView>
+  )
 }
 
 export function Empty({ children }: { children: string }): ReactNode {
-  return <Text color={colors.quiet} style={{ padding: 32, textAlign: 'center' }}>{children}</Text>
+  return (
+    <Text color={colors.quiet} style={{ padding: 32, textAlign: 'center' }}>
+      {children}
+    </Text>
+  )
 }
 
 const DOUBLE_TAP_MS = 400
@@ -45,13 +73,32 @@ export function AfterDoubleTap({ children }: { children: ReactNode }): ReactNode
   )
 }
 
-export function Dialog({ title, onClose, children }: { title: string; onClose(): void; children: ReactNode }): ReactNode {
+export function Dialog({
+  title,
+  onClose,
+  children,
+}: {
+  title: string
+  onClose(): void
+  children: ReactNode
+}): ReactNode {
   return (
     <Modal transparent onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: colors.scrim, justifyContent: 'center' }]}>
-        <ScrollView keyboardShouldPersistTaps="handled" style={[layout.column, { flexGrow: 0, backgroundColor: colors.ground, borderWidth: 1, borderColor: colors.rule }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[layout.fill, { backgroundColor: colors.scrim, justifyContent: 'center' }]}
+      >
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={[
+            layout.column,
+            { flexGrow: 0, backgroundColor: colors.ground, borderWidth: 1, borderColor: colors.rule },
+          ]}
+        >
           <AfterDoubleTap>
-            <Text role="heading" kind="title">{title}</Text>
+            <Text role="heading" kind="title">
+              {title}
+            </Text>
             {children}
             <Button label="Go back" isDoorSize onPress={onClose} />
           </AfterDoubleTap>

@@ -10,6 +10,11 @@ const kinds = StyleSheet.create({
   numeral: { fontFamily: fonts.bold, fontSize: 60, lineHeight: 66 },
 })
 
-export function Text({ kind = 'body', color, style, ...props }: TextProps & { kind?: keyof typeof kinds; color?: string }): ReactNode {
+export function Text({
+  kind = 'body',
+  color,
+  style,
+  ...props
+}: TextProps & { kind?: keyof typeof kinds; color?: string }): ReactNode {
   return <NativeText {...props} style={[{ color: colors.ink }, kinds[kind], color ? { color } : null, style]} />
 }

@@ -1,6 +1,18 @@
 import { StyleSheet } from 'react-native'
 
-export const colors = { ground: '#0b0c0e', raised: '#1c1e23', rule: '#3b3f47', ink: '#f6f6f3', quiet: '#a9aeb8', sign: '#ffd400', clear: '#35d07f', caution: '#ff9d2e', stop: '#cf1f2e', stopInk: '#ff8a8f', scrim: '#000000cc' }
+export const colors = {
+  ground: '#0b0c0e',
+  raised: '#1c1e23',
+  rule: '#3b3f47',
+  ink: '#f6f6f3',
+  quiet: '#a9aeb8',
+  sign: '#ffd400',
+  clear: '#35d07f',
+  caution: '#ff9d2e',
+  stop: '#cf1f2e',
+  stopInk: '#ff8a8f',
+  scrim: '#000000cc',
+}
 export const fonts = { regular: 'Sign-Regular', bold: 'Sign-Bold' }
 
 /** Ground and ink for buttons and banners. */

@@ -5,10 +5,10 @@ import { resolve } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import QRCode from 'qrcode'
 import { makeRecoveryKey } from '../backup/encryption'
-import type { Context } from '../context'
 import { writeFileAtomically } from '../data-folder/atomic-write'
 import { pathIn } from '../data-folder/layout'
 import { DEMO_GUARD, DEMO_SUPERVISOR, prepareDemo } from '../demo'
+import { SAMPLES_PATH, samplesPage } from '../demo/samples-page'
 import { createSetupToken, needsSetup } from '../features/accounts/setup'
 import { type Authority, issueServerCertificate, type KeyPair } from '../lan/authority'
 import { isLostAddress, pinnedAuthority } from '../lan/pinned-name'
@@ -67,10 +67,10 @@ async function describeTrust({ name, pageUrl, fingerprint }: TrustServer): Promi
   ]
 }
 
-async function startDemo(context: Context): Promise<string> {
+async function startDemo({ app, context }: Awaited<ReturnType<typeof startServer>>): Promise<string> {
   const chosen = setting('DEMO_PASSWORD')
   const password = chosen ?? randomBytes(6).toString('hex')
-  await prepareDemo(context, password)
+  await prepareDemo(app, context, password)
   return `This is a made-up venue. Sign in as ${DEMO_SUPERVISOR} or ${DEMO_GUARD}\n  Password: ${chosen ? 'the value of DEMO_PASSWORD' : password}`
 }
 
@@ -93,6 +93,7 @@ async function start(options: ServeOptions, stops: (() => unknown)[]): Promise<s
     trustProxy,
     webDir,
     logLevel,
+    features: demo ? [samplesPage] : [],
     recoveryKey: () => makeRecoveryKey(dataDir),
     backups: { folder: options.backups && resolve(options.backups), keep: options.keepBackups },
   })
@@ -101,7 +102,7 @@ async function start(options: ServeOptions, stops: (() => unknown)[]): Promise<s
   if (certificate) stops.push(keepCertificateFresh(server, certificate))
   if (!location.databaseUrl) stops.push(await startControl(context))
   // Before listening, so that /health answers only once the demo can be signed in to.
-  const demoNotes = demo ? [await startDemo(context)] : []
+  const demoNotes = demo ? [await startDemo(server)] : []
 
   await app.listen({ host, port })
   const { port: boundPort } = app.server.address() as AddressInfo
@@ -109,6 +110,7 @@ async function start(options: ServeOptions, stops: (() => unknown)[]): Promise<s
   await writeFileAtomically(pathIn(dataDir, 'address'), url)
 
   const notes = [`Venue Door is running at ${url}\nIts data is in ${dataDir}`, ...demoNotes]
+  if (demo) notes.push(`Sample IDs to hold up to the camera: ${url}${SAMPLES_PATH}`)
   if (authority) {
     const trust = await startTrustServer(authority, { host, port: port && port + 1, appUrl: url })
     stops.push(trust.close)

@@ -10,7 +10,11 @@ import { StoredPhoto } from '../../ui/photo'
 import { Empty, Screen } from '../../ui/screen'
 import { layout } from '../../ui/theme'
 
-const WHEN_EMPTY: Record<BanSegment, string> = { Active: 'No active bans', Pending: 'No pending requests', Warnings: 'No warnings' }
+const WHEN_EMPTY: Record<BanSegment, string> = {
+  Active: 'No active bans',
+  Pending: 'No pending requests',
+  Warnings: 'No warnings',
+}
 
 function segmentOf({ kind, status }: BanRecord): BanSegment {
   if (kind === 'warning') return 'Warnings'
@@ -24,14 +28,26 @@ export function BansScreen({ route: { params } }: { route: RouteProp<Routes, 'Ba
     <Screen title="Bans">
       <View style={[layout.row, layout.stack, layout.ruled, { gap: 4 }]}>
         {(Object.keys(WHEN_EMPTY) as BanSegment[]).map((segment) => (
-          <Button key={segment} label={segment} tone={segment === params.segment ? 'sign' : 'plain'} onPress={() => go.navigate('Bans', { segment })} style={layout.fill} />
+          <Button
+            key={segment}
+            label={segment}
+            tone={segment === params.segment ? 'sign' : 'plain'}
+            onPress={() => go.navigate('Bans', { segment })}
+            style={layout.fill}
+          />
         ))}
       </View>
-      <FlatList data={bans} ListEmptyComponent={<Empty>{WHEN_EMPTY[params.segment]}</Empty>}
+      <FlatList
+        data={bans}
+        ListEmptyComponent={<Empty>{WHEN_EMPTY[params.segment]}</Empty>}
         renderItem={({ item: ban }) => (
-          <Row lead={<StoredPhoto path={ban.patronPhotoPath} label={ban.patronName} style={{ width: 56, height: 56 }} />} title={ban.patronName}
-            detail={`${REASON_LABELS[ban.reasonCategory]} · ${ban.endsAt ? `until ${formatShortDate(ban.endsAt)}` : 'no end'}`} />
-        )} />
+          <Row
+            lead={<StoredPhoto path={ban.patronPhotoPath} label={ban.patronName} style={{ width: 56, height: 56 }} />}
+            title={ban.patronName}
+            detail={`${REASON_LABELS[ban.reasonCategory]} · ${ban.endsAt ? `until ${formatShortDate(ban.endsAt)}` : 'no end'}`}
+          />
+        )}
+      />
     </Screen>
   )
 }

@@ -18,8 +18,17 @@ export function CounterEventsScreen(): ReactNode {
   const view = useView()
   return (
     <Screen title="Inside now" onBack={useGo().goBack}>
-      <FlatList data={view.counterEvents} ListEmptyComponent={<Empty>Nobody has been counted tonight</Empty>}
-        renderItem={({ item }) => <Row lead={<Text>{localTime(view.calendar, item.at)}</Text>} title={describe(item)} detail={guardName(view, item.guardId)} />} />
+      <FlatList
+        data={view.counterEvents}
+        ListEmptyComponent={<Empty>Nobody has been counted tonight</Empty>}
+        renderItem={({ item }) => (
+          <Row
+            lead={<Text>{localTime(view.calendar, item.at)}</Text>}
+            title={describe(item)}
+            detail={guardName(view, item.guardId)}
+          />
+        )}
+      />
     </Screen>
   )
 }

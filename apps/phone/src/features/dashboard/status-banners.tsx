@@ -9,10 +9,17 @@ export function StatusBanners(): ReactNode {
   const isReadOnly = useIsReadOnly()
   return (
     <>
-      <Banner>{connection === 'offline' && `Offline. ${syncedAt ? `Last synced ${formatInstant(calendar, syncedAt)}` : 'Not synced yet'}`}</Banner>
-      <Banner tone="caution">{connection === 'app-too-old' && 'Update the app to sync. Everything is kept meanwhile.'}</Banner>
+      <Banner>
+        {connection === 'offline' &&
+          `Offline. ${syncedAt ? `Last synced ${formatInstant(calendar, syncedAt)}` : 'Not synced yet'}`}
+      </Banner>
+      <Banner tone="caution">
+        {connection === 'app-too-old' && 'Update the app to sync. Everything is kept meanwhile.'}
+      </Banner>
       <Banner tone="caution">{clockWarning !== null && "This phone's clock is wrong. Check its date and time."}</Banner>
-      <Banner tone="stop">{isReadOnly && 'Read-only: your session has ended. Sign out in Settings, and sign in again.'}</Banner>
+      <Banner tone="stop">
+        {isReadOnly && 'Read-only: your session has ended. Sign out in Settings, and sign in again.'}
+      </Banner>
     </>
   )
 }

@@ -19,7 +19,12 @@ function NightDialog({ onChoose, onClose }: { onChoose(night: string): void; onC
   return (
     <Dialog title="Go to a night" onClose={onClose}>
       <Field label="Date" placeholder="DD/MM/YYYY" value={typed} onChangeText={setTyped} />
-      <Button label={night ? formatNight(night) : 'Type a date'} tone="sign" disabled={!night} onPress={() => night && onChoose(night)} />
+      <Button
+        label={night ? formatNight(night) : 'Type a date'}
+        tone="sign"
+        disabled={!night}
+        onPress={() => night && onChoose(night)}
+      />
     </Dialog>
   )
 }
@@ -44,19 +49,38 @@ export function EntryLogScreen(): ReactNode {
         <View style={layout.row}>
           <Button label="Night before" icon={ChevronLeft} hidesLabel onPress={() => choose(addDays(night, -1))} />
           <Button label={formatNight(night)} onPress={() => setIsChoosing(true)} style={layout.fill} />
-          <Button label="Night after" icon={ChevronRight} hidesLabel disabled={!chosen} onPress={() => choose(addDays(night, 1))} />
+          <Button
+            label="Night after"
+            icon={ChevronRight}
+            hidesLabel
+            disabled={!chosen}
+            onPress={() => choose(addDays(night, 1))}
+          />
         </View>
         <Field label="Search by name or ID number" value={query} onChangeText={setQuery} />
       </View>
       <Banner tone="caution">{error}</Banner>
-      <FlatList data={entries} onEndReached={loadMore} keyboardShouldPersistTaps="handled"
+      <FlatList
+        data={entries}
+        onEndReached={loadMore}
+        keyboardShouldPersistTaps="handled"
         ListEmptyComponent={error ? null : <Empty>{isLoading ? 'Loading…' : whenNone}</Empty>}
         renderItem={({ item: entry }) => (
-          <Row lead={<Text>{localTime(view.calendar, entry.at)}</Text>} title={entry.fullName || 'No ID'}
+          <Row
+            lead={<Text>{localTime(view.calendar, entry.at)}</Text>}
+            title={entry.fullName || 'No ID'}
             detail={guardName(view, entry.guardId) + (entry.pendingPhotoPaths.length > 0 ? ' · photo pending' : '')}
-            end={entry.outcome === 'allowed' ? <Text color={colors.clear}>Allowed</Text> : <Text color={colors.stopInk}>Denied</Text>}
-            onPress={() => go.navigate('Entry', { entry })} />
-        )} />
+            end={
+              entry.outcome === 'allowed' ? (
+                <Text color={colors.clear}>Allowed</Text>
+              ) : (
+                <Text color={colors.stopInk}>Denied</Text>
+              )
+            }
+            onPress={() => go.navigate('Entry', { entry })}
+          />
+        )}
+      />
       {isChoosing && <NightDialog onChoose={choose} onClose={() => setIsChoosing(false)} />}
     </Screen>
   )

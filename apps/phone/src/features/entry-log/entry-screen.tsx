@@ -38,12 +38,16 @@ export function EntryScreen({ route }: { route: RouteProp<Routes, 'Entry'> }): R
           <StoredPhoto path={entry.idPhotoPath} size="full" label="ID photo" style={PHOTO} />
           <StoredPhoto path={entry.facePhotoPath} size="full" label="Face photo" style={PHOTO} />
         </View>
-        {Object.entries(facts).filter(([, value]) => value).map(([label, value]) => (
-          <View key={label} style={[layout.row, layout.ruled, { paddingBottom: 10 }]}>
-            <Text kind="quiet" style={{ width: 90 }}>{label}</Text>
-            <Text style={layout.fill}>{value}</Text>
-          </View>
-        ))}
+        {Object.entries(facts)
+          .filter(([, value]) => value)
+          .map(([label, value]) => (
+            <View key={label} style={[layout.row, layout.ruled, { paddingBottom: 10 }]}>
+              <Text kind="quiet" style={{ width: 90 }}>
+                {label}
+              </Text>
+              <Text style={layout.fill}>{value}</Text>
+            </View>
+          ))}
       </Scroll>
     </Screen>
   )

@@ -33,7 +33,9 @@ export function useEntries(night: string, query: string): Entries {
   )
   const held = useMemo(() => {
     const terms = searchTerms(query)
-    return view.entries.filter((entry) => entry.night === night && (terms.length === 0 || matchesSearch(searchText(entry), terms)))
+    return view.entries.filter(
+      (entry) => entry.night === night && (terms.length === 0 || matchesSearch(searchText(entry), terms)),
+    )
   }, [view.entries, night, query])
   return {
     entries: isHeld ? held : (older.data?.pages.flatMap((page) => page.items) ?? []),

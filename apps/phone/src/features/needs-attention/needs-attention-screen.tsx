@@ -15,11 +15,18 @@ export function NeedsAttentionScreen(): ReactNode {
   return (
     <Screen title="Needs attention" onBack={useGo().goBack}>
       <Banner tone="stop">{error}</Banner>
-      <FlatList data={items} keyExtractor={({ localId }) => localId} ListEmptyComponent={<Empty>Nothing needs attention</Empty>}
+      <FlatList
+        data={items}
+        keyExtractor={({ localId }) => localId}
+        ListEmptyComponent={<Empty>Nothing needs attention</Empty>}
         renderItem={({ item }) => (
-          <Row title={item.message} detail={`Kept on this phone. ${guardName(view, item.authorId)}, ${formatInstant(view.calendar, item.at)}`}
-            end={<Button label="Try again" disabled={isBusy} onPress={() => run(() => client.retry(item.localId))} />} />
-        )} />
+          <Row
+            title={item.message}
+            detail={`Kept on this phone. ${guardName(view, item.authorId)}, ${formatInstant(view.calendar, item.at)}`}
+            end={<Button label="Try again" disabled={isBusy} onPress={() => run(() => client.retry(item.localId))} />}
+          />
+        )}
+      />
     </Screen>
   )
 }

@@ -15,7 +15,9 @@ export function SettingsScreen(): ReactNode {
         <Row title={venue.name} detail={`${venue.state} · ${venue.timeZone}`} />
         <Row title={String(venue.minAge)} detail="Minimum age" />
         <Row title={String(venue.capacity)} detail="Capacity" />
-        <Banner>Signing out keeps unsent records on this phone, and still sends them. Signing in needs a connection.</Banner>
+        <Banner>
+          Signing out keeps unsent records on this phone, and still sends them. Signing in needs a connection.
+        </Banner>
         <Banner tone="stop">{error}</Banner>
         <Button label="Sign out" isDoorSize onPress={() => run(() => client.signOut())} style={{ margin: 12 }} />
       </ScrollView>

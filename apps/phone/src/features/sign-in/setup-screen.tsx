@@ -27,7 +27,12 @@ export function SetupScreen({ token, onDone }: { token: string; onDone(): void }
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions()
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(SetupForm),
-    defaultValues: { displayName: '', email: '', password: '', venue: { name: '', state: '', timeZone, capacity: '', minAge: '18' } },
+    defaultValues: {
+      displayName: '',
+      email: '',
+      password: '',
+      venue: { name: '', state: '', timeZone, capacity: '', minAge: '18' },
+    },
   })
   const create = handleSubmit((values) =>
     run(async () => {
@@ -41,8 +46,12 @@ export function SetupScreen({ token, onDone }: { token: string; onDone(): void }
     return (
       <Screen title="Your recovery key">
         <Scroll>
-          <Text>Nightly backups open only with this key, and it is shown only now. Keep it away from this computer.</Text>
-          <Text kind="strong" selectable>{recoveryKey}</Text>
+          <Text>
+            Nightly backups open only with this key, and it is shown only now. Keep it away from this computer.
+          </Text>
+          <Text kind="strong" selectable>
+            {recoveryKey}
+          </Text>
           <Button label="I have saved it" tone="sign" isDoorSize onPress={onDone} />
         </Scroll>
       </Screen>

@@ -22,9 +22,31 @@ export function SignInScreen(): ReactNode {
     <Screen title="Venue Door">
       <Scroll>
         <Text kind="strong">Sign in with your guard account</Text>
-        {!device.ownServerUrl && <Field label="Server address" inputMode="url" autoCapitalize="none" value={serverUrl} onChangeText={setServerUrl} />}
-        <Field label="E-mail" inputMode="email" autoCapitalize="none" autoComplete="email" value={email} onChangeText={setEmail} />
-        <Field label="Password" secureTextEntry autoComplete="current-password" value={password} onChangeText={setPassword} onSubmitEditing={signIn} />
+        {!device.ownServerUrl && (
+          <Field
+            label="Server address"
+            inputMode="url"
+            autoCapitalize="none"
+            value={serverUrl}
+            onChangeText={setServerUrl}
+          />
+        )}
+        <Field
+          label="E-mail"
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="email"
+          value={email}
+          onChangeText={setEmail}
+        />
+        <Field
+          label="Password"
+          secureTextEntry
+          autoComplete="current-password"
+          value={password}
+          onChangeText={setPassword}
+          onSubmitEditing={signIn}
+        />
         <Banner tone="stop">{error ?? (reason && REASONS[reason])}</Banner>
         <Button label="Sign in" tone="sign" isDoorSize disabled={isBusy} onPress={signIn} />
       </Scroll>

@@ -10,8 +10,17 @@ function encode(image: ImageBitmap, longSidePixels: number, quality: number): Pr
 export async function stillFromImage(source: ImageBitmapSource): Promise<Still> {
   const image = await createImageBitmap(source)
   const { width, height } = image
-  const [full, stored] = await Promise.all([encode(image, Math.max(width, height), 0.95), encode(image, STORED_PHOTO.longSidePixels, STORED_PHOTO.quality)])
+  const [full, stored] = await Promise.all([
+    encode(image, Math.max(width, height), 0.95),
+    encode(image, STORED_PHOTO.longSidePixels, STORED_PHOTO.quality),
+  ])
   image.close()
   const uri = URL.createObjectURL(full)
-  return { uri, width, height, jpeg: new Uint8Array(await stored.arrayBuffer()), release: () => URL.revokeObjectURL(uri) }
+  return {
+    uri,
+    width,
+    height,
+    jpeg: new Uint8Array(await stored.arrayBuffer()),
+    release: () => URL.revokeObjectURL(uri),
+  }
 }

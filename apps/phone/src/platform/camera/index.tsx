@@ -19,9 +19,15 @@ export function Camera({ ref, isTorchOn, onCode, onStatus }: CameraProps): React
   }))
   if (!permission?.granted) return null
   return (
-    <CameraView ref={view} style={StyleSheet.absoluteFill} animateShutter={false} enableTorch={isTorchOn}
+    <CameraView
+      ref={view}
+      style={StyleSheet.absoluteFill}
+      animateShutter={false}
+      enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: ['qr', 'pdf417'] }}
       onBarcodeScanned={onCode && (({ raw, data }) => onCode(raw ?? data))}
-      onCameraReady={() => onStatus('ready')} onMountError={() => onStatus('denied')} />
+      onCameraReady={() => onStatus('ready')}
+      onMountError={() => onStatus('denied')}
+    />
   )
 }

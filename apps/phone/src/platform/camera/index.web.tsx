@@ -28,7 +28,10 @@ export function Camera({ ref, isTorchOn, onCode, onStatus }: CameraProps): React
   useEffect(() => {
     const advanced = [{ torch: isTorchOn } as MediaTrackConstraintSet]
     // Many cameras have no torch.
-    stream?.getVideoTracks()[0]?.applyConstraints({ advanced }).catch(() => undefined)
+    stream
+      ?.getVideoTracks()[0]
+      ?.applyConstraints({ advanced })
+      .catch(() => undefined)
   }, [stream, isTorchOn])
 
   useEffect(() => {
@@ -36,7 +39,9 @@ export function Camera({ ref, isTorchOn, onCode, onStatus }: CameraProps): React
     async function scan(): Promise<void> {
       while (isCurrent && video.current) {
         // There is no frame until the stream has started.
-        const text = await createImageBitmap(video.current).then(decodeFrame).catch(() => null)
+        const text = await createImageBitmap(video.current)
+          .then(decodeFrame)
+          .catch(() => null)
         if (text && isCurrent) reportCode(text)
         await new Promise((resolve) => setTimeout(resolve, FRAME_GAP_MS))
       }
@@ -48,5 +53,14 @@ export function Camera({ ref, isTorchOn, onCode, onStatus }: CameraProps): React
   }, [isScanning])
 
   useImperativeHandle(ref, () => ({ takeStill: () => stillFromImage(video.current as HTMLVideoElement) }))
-  return <video ref={video} autoPlay muted playsInline onPlaying={() => onStatus('ready')} style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }} />
+  return (
+    <video
+      ref={video}
+      autoPlay
+      muted
+      playsInline
+      onPlaying={() => onStatus('ready')}
+      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }}
+    />
+  )
 }

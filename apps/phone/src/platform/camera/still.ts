@@ -4,7 +4,9 @@ import { STORED_PHOTO, type Still } from './types'
 
 export async function stillFromFile(uri: string, width: number, height: number): Promise<Still> {
   const scale = Math.min(1, STORED_PHOTO.longSidePixels / Math.max(width, height))
-  const image = await ImageManipulator.manipulate(uri).resize({ width: Math.round(width * scale) }).renderAsync()
+  const image = await ImageManipulator.manipulate(uri)
+    .resize({ width: Math.round(width * scale) })
+    .renderAsync()
   const copy = new File((await image.saveAsync({ format: SaveFormat.JPEG, compress: STORED_PHOTO.quality })).uri)
   const jpeg = await copy.bytes()
   copy.delete()

@@ -19,7 +19,8 @@ export const device: Device = {
     remove: async (key) => localStorage.removeItem(key),
   },
   async openDatabase() {
-    if (!isSecureContext) throw new Error('Browsers allow the camera and storage only over HTTPS. Start the server with --lan.')
+    if (!isSecureContext)
+      throw new Error('Browsers allow the camera and storage only over HTTPS. Start the server with --lan.')
     await becomeOnlyTab()
     void navigator.storage.persist()
     navigator.serviceWorker?.register('/service-worker.js').catch(console.warn)

@@ -6,6 +6,9 @@ export const pickPhoto: PickPhoto = () =>
     const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*' })
     input.setAttribute('capture', 'environment')
     input.oncancel = () => resolve('cancelled')
-    input.onchange = () => stillFromImage(input.files?.[0] as File).then(resolve, () => reject(new Error('That file is not a photo. Try another.')))
+    input.onchange = () =>
+      stillFromImage(input.files?.[0] as File).then(resolve, () =>
+        reject(new Error('That file is not a photo. Try another.')),
+      )
     input.click()
   })

@@ -1,0 +1,103 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { type FieldName, isPossibleBirthDate, parseTypedDate } from '@venue-door/id-reader'
+import { Gender, LIMITS, requiredText } from '@venue-door/protocol'
+import { formatDate } from '@venue-door/rules'
+import type { ReactNode } from 'react'
+import { useForm } from 'react-hook-form'
+import { View } from 'react-native'
+import { z } from 'zod'
+import { Banner, Button } from '../../ui/controls'
+import { FormField } from '../../ui/fields'
+import { Photo } from '../../ui/photo'
+import { Scroll } from '../../ui/screen'
+import { Text } from '../../ui/text'
+import { colors, layout } from '../../ui/theme'
+import { type Check, type Details, detailsAsRead } from './check'
+
+const DATE_HINT = 'Type a real date, like 29/07/1983'
+
+function detailsSchema(today: string) {
+  return z.object({
+    fullName: requiredText(LIMITS.nameLength, 'Enter the name'),
+    dob: z
+      .string()
+      .transform((typed) => parseTypedDate(typed) ?? '')
+      .refine((dob) => dob && isPossibleBirthDate(dob, today), DATE_HINT),
+    idNumber: requiredText(LIMITS.idNumberLength, 'Enter the ID number'),
+    idExpiry: z
+      .string()
+      .trim()
+      .refine((typed) => !typed || parseTypedDate(typed), DATE_HINT)
+      .transform(parseTypedDate),
+    gender: Gender,
+  })
+}
+
+interface Props {
+  check: Check
+  today: string
+  /** The buttons that stand beside Continue. */
+  children: ReactNode
+  onRetake?(): void
+  onDone(details: Details): void
+}
+
+export function DetailsForm({ check, today, children, onRetake, onDone }: Props): ReactNode {
+  const start = check.details ?? detailsAsRead(check.reading)
+  const inWords = (date: string | null): string => (date ? formatDate(date) : '')
+  const { control, handleSubmit, watch, setValue } = useForm({
+    resolver: zodResolver(detailsSchema(today)),
+    defaultValues: { ...start, dob: inWords(start.dob), idExpiry: inWords(start.idExpiry) },
+  })
+  const { notPrinted, alternatives, disagreements } = check.reading
+  const field = (name: FieldName) => {
+    const cause = name in alternatives ? 'Day or month first? Check the ID' : 'Could not be read'
+    return { control, name, highlight: notPrinted.includes(name) ? undefined : cause }
+  }
+  const gender = watch('gender')
+  return (
+    <>
+      <Scroll>
+        <View style={layout.row}>
+          <Photo uri={check.idPhoto?.uri} label="ID photo" style={{ flex: 1, height: 80 }} />
+          {onRetake && <Button label="Retake" onPress={onRetake} />}
+        </View>
+        <Banner tone="caution">
+          {disagreements.length > 0 &&
+            `The ID disagrees with itself: ${disagreements.map(({ values }) => values.join(' and ')).join('; ')}`}
+        </Banner>
+        <FormField {...field('fullName')} label="Name" autoCapitalize="characters" />
+        <View style={[layout.row, { alignItems: 'flex-start' }]}>
+          <View style={layout.fill}>
+            <FormField {...field('dob')} label="Date of birth" placeholder="DD/MM/YYYY" />
+          </View>
+          <View style={layout.fill}>
+            <FormField {...field('idExpiry')} label="Expiry" placeholder="DD/MM/YYYY" />
+          </View>
+        </View>
+        <FormField {...field('idNumber')} label="ID number" autoCapitalize="characters" />
+        <View style={layout.row}>
+          <Text
+            kind="quiet"
+            color={gender === 'unknown' && !notPrinted.includes('gender') ? colors.caution : undefined}
+          >
+            Gender
+          </Text>
+          {(['F', 'M', 'X'] as const).map((choice) => (
+            <Button
+              key={choice}
+              label={choice}
+              tone={choice === gender ? 'sign' : 'plain'}
+              style={layout.fill}
+              onPress={() => setValue('gender', choice === gender ? 'unknown' : choice)}
+            />
+          ))}
+        </View>
+      </Scroll>
+      <View style={[layout.row, layout.stack]}>
+        {children}
+        <Button label="Continue" tone="sign" isDoorSize style={layout.fill} onPress={handleSubmit(onDone)} />
+      </View>
+    </>
+  )
+}

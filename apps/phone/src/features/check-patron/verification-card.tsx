@@ -1,0 +1,131 @@
+import { FLAG_LABELS } from '@venue-door/protocol'
+import { FLAG_GATES, formatDate, formatInstant } from '@venue-door/rules'
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import OctagonX from 'lucide-react-native/icons/octagon-x'
+import Pencil from 'lucide-react-native/icons/pencil'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { type ReactNode, useEffect, useState } from 'react'
+import { ScrollView, View } from 'react-native'
+import { useClient, useClientState, useView } from '../../session/client'
+import { Banner, Button } from '../../ui/controls'
+import { Photo } from '../../ui/photo'
+import { AfterDoubleTap, Dialog } from '../../ui/screen'
+import { Text } from '../../ui/text'
+import { colors, layout, tones } from '../../ui/theme'
+import type { Check, Details, Verdict } from './check'
+import { Findings } from './findings'
+
+const SIGNALS = {
+  clear: { Icon: CircleCheck, vibration: NotificationFeedbackType.Success },
+  caution: { Icon: TriangleAlert, vibration: NotificationFeedbackType.Warning },
+  stop: { Icon: OctagonX, vibration: NotificationFeedbackType.Error },
+}
+const PHOTO = { flex: 1, height: 112 }
+
+function headline({ flags }: Verdict, hasBanList: boolean): { tone: keyof typeof SIGNALS; word: string } {
+  const kinds = flags.map(({ kind }) => kind).filter((kind) => kind !== 'expiry_unknown')
+  const stops = kinds.filter((kind) => kind === 'banned' || kind === 'underage')
+  if (stops.length > 0) return { tone: 'stop', word: stops.join('\n').toUpperCase() }
+  if (kinds[0])
+    return { tone: 'caution', word: (kinds[0] === 'expired' ? kinds[0] : FLAG_LABELS[kinds[0]]).toUpperCase() }
+  return hasBanList ? { tone: 'clear', word: 'CLEAR' } : { tone: 'caution', word: 'BANS UNKNOWN' }
+}
+
+const toConfirm = ({ flags }: Verdict): string =>
+  flags
+    .filter(({ kind }) => FLAG_GATES[kind] === 'confirm')
+    .map(({ kind }) => FLAG_LABELS[kind])
+    .join(', ')
+
+interface Props {
+  check: Check
+  details: Details
+  /** The Deny button. */
+  children: ReactNode
+  onEdit(): void
+  onAllow(): void
+}
+
+export function VerificationCard({ check, details, children, onEdit, onAllow }: Props): ReactNode {
+  const client = useClient()
+  const { calendar } = useView()
+  const syncedAt = useClientState(({ sync }) => sync.syncedAt)
+  const [asked, setAsked] = useState<{ flags: string } | null>(null)
+  const verdict = client.assess(details)
+  const { tone, word } = headline(verdict, syncedAt !== null)
+  const { Icon, vibration } = SIGNALS[tone]
+  const { ground, ink } = tones[tone]
+  const isExpired = verdict.flags.some(({ kind }) => kind === 'expired')
+  useEffect(() => void notificationAsync(vibration).catch(() => undefined), [vibration])
+
+  /** Judged again at the tap: midnight may have passed, or a ban arrived. Only what was confirmed passes. */
+  function allow(confirmed: string): void {
+    const latest = client.assess(details)
+    const flags = toConfirm(latest)
+    if (latest.gate !== 'blocked' && (flags === '' || flags === confirmed)) onAllow()
+    else setAsked({ flags })
+  }
+
+  return (
+    <>
+      <View role="status" style={[layout.row, { backgroundColor: ground, paddingHorizontal: 12, paddingVertical: 6 }]}>
+        <Icon color={ink} size={44} />
+        <Text kind="title" color={ink} style={layout.fill}>
+          {word}
+        </Text>
+        <Text color={ink}>age</Text>
+        <Text kind="numeral" color={ink}>
+          {verdict.age}
+        </Text>
+      </View>
+      <ScrollView contentContainerStyle={[layout.stack, { gap: 8, paddingBottom: 0 }]}>
+        <Findings flags={verdict.flags} />
+        <View style={layout.row}>
+          <Photo uri={check.idPhoto?.uri} label="ID photo" style={PHOTO} />
+          <Photo uri={check.facePhoto?.uri} label="Face photo" style={PHOTO} />
+        </View>
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <Text kind="title">{details.fullName}</Text>
+            <Text>
+              Born {formatDate(details.dob)}
+              {details.gender !== 'unknown' && ` · ${details.gender}`}
+            </Text>
+            <Text>ID {details.idNumber}</Text>
+            <Text color={isExpired ? colors.caution : undefined}>
+              {details.idExpiry
+                ? `${isExpired ? 'EXPIRED' : 'Expires'} ${formatDate(details.idExpiry)}`
+                : 'Expiry unknown'}
+            </Text>
+          </View>
+          <Button label="Edit details" icon={Pencil} hidesLabel onPress={onEdit} />
+        </View>
+        <Banner tone="caution">{!syncedAt && 'This phone does not have the whole ban list.'}</Banner>
+        <Text kind="quiet">
+          {check.reading.source === 'qr' && 'QR details are unverified.\n'}
+          {syncedAt && `Ban list as of ${formatInstant(calendar, syncedAt)}`}
+        </Text>
+      </ScrollView>
+      <AfterDoubleTap>
+        <View style={[layout.row, { gap: 56 }]}>
+          {children}
+          <Button
+            label="Allow entry"
+            tone={verdict.gate === 'open' ? 'clear' : 'caution'}
+            isDoorSize
+            style={layout.fill}
+            disabled={verdict.gate === 'blocked'}
+            onPress={() => allow('')}
+          />
+        </View>
+      </AfterDoubleTap>
+      {asked && verdict.gate === 'confirm' && (
+        <Dialog key={asked.flags} title={`${asked.flags}. Allow anyway?`} onClose={() => setAsked(null)}>
+          <Text>The entry will record that you overrode this.</Text>
+          <Button label="Allow anyway" tone="caution" isDoorSize onPress={() => allow(asked.flags)} />
+        </Dialog>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,141 @@
+import { expect } from '@playwright/test'
+import { venueRoute } from '@venue-door/protocol/routes/venue'
+import { createSetupToken } from '../../apps/server/src/features/accounts/setup'
+import { jpeg, PASSWORD } from '../../apps/server/test/harness'
+import { SAMPLES, test } from './door'
+
+const { clean, underage, expired } = SAMPLES
+
+test('AC1 a venue that was just set up shows zeros and an empty log', async ({ page, server, door }) => {
+  await page.goto(`${server.url}/setup#${await createSetupToken(server.context)}`)
+  const typed = { 'Venue name': 'The Cellar', 'State or region': 'VIC', Capacity: '120', 'Your name': 'Bea Lund', 'E-mail': 'bea@example.test', Password: PASSWORD }
+  for (const [label, value] of Object.entries(typed)) await page.getByLabel(label).fill(value)
+  await door.tap('Create venue')
+  for (const name of ["Today's entries", 'Inside now', 'Active bans', 'Pending ban requests']) {
+    await expect(page.getByRole('button', { name }).getByText('0', { exact: true })).toBeVisible()
+  }
+  await page.getByRole('button', { name: "Today's entries" }).click()
+  await door.see('No entries yet today')
+})
+
+test('a wrong password is named', async ({ door }) => {
+  await door.signIn('not the password')
+  await door.see('Incorrect e-mail or password')
+})
+
+test('AC3 a QR, a face photo and Allow save an entry, and the same ID is then seen tonight (case 11)', async ({ page, door }) => {
+  await door.open()
+  await door.scan(clean)
+  await door.see('CLEAR')
+  await door.tap('Allow entry')
+  await expect.poll(door.entries).toMatchObject([{ method: 'qr', fullName: clean.name, ocrEdited: false, pendingPhotoPaths: [] }])
+  expect((await door.supervisor.call(venueRoute)).occupancy).toBe(1)
+  await door.scan({ ...clean, gender: 'X' })
+  await door.see('SEEN TONIGHT')
+  await expect(page.getByRole('img', { name: 'Photo: Seen tonight' }).first()).toBeVisible()
+})
+
+test('AC4 a QR that is not JSON opens ID Photo, and a good one then reads (case 12)', async ({ door }) => {
+  await door.open()
+  await door.showCode('hello')
+  await door.see('QR not recognised')
+  await expect(door.button('Take ID photo')).toBeVisible()
+  await door.tap('Start again')
+  await door.scan(clean)
+})
+
+test('AC5 an unread name is typed, and the entry is marked as edited', async ({ page, door }) => {
+  await door.open()
+  await door.tap('Capture ID instead')
+  await door.showCard({ ...clean, name: '' })
+  await door.tap('Take ID photo')
+  await expect(page.getByLabel('Date of birth')).toHaveValue('12 April 1999', { timeout: 60_000 })
+  await door.tap('Continue')
+  await door.see('Enter the name')
+  await page.getByLabel('Name', { exact: true }).fill('<img src=x>')
+  await door.tap('Continue')
+  await door.takeFace()
+  await door.see('<img src=x>')
+  await door.tap('Allow entry')
+  await expect.poll(door.entries).toMatchObject([{ method: 'photo', ocrEdited: true, idNumber: clean.idNumber, idPhotoPath: expect.any(String), pendingPhotoPaths: [] }])
+})
+
+test('AC6 an underage patron needs a second confirmation', async ({ door }) => {
+  await door.open()
+  await door.scan(underage)
+  await door.see('UNDERAGE')
+  await door.button('Allow entry').dblclick()
+  await expect(door.button('Allow anyway')).toBeVisible()
+  expect(await door.entries()).toEqual([])
+  await door.tap('Allow anyway')
+  await expect.poll(door.entries).toMatchObject([{ outcome: 'allowed', overridden: ['underage'] }])
+})
+
+test('AC7 a banned ID cannot be allowed, and the denial keeps the ban', async ({ server, door }) => {
+  const ban = await server.addBan(door.supervisor, { idNumber: 'A123' })
+  await door.open()
+  await door.scan({ ...clean, idNumber: 'A123' })
+  await door.see('BANNED')
+  await expect(door.button('Allow entry')).toBeDisabled()
+  await door.tap('Deny')
+  await door.tap('Banned')
+  await expect.poll(door.entries).toMatchObject([{ outcome: 'denied', denyReason: 'Banned', matchedBanId: ban.id }])
+})
+
+test('AC9 an exit at 0 leaves occupancy at 0', async ({ page, door }) => {
+  await door.signIn()
+  await door.tap('−Exit')
+  await expect.poll(async () => (await door.supervisor.pull()).changes.counterEvents.rows).toHaveLength(1)
+  await expect(page.getByTestId('occupancy')).toHaveText('0 / 300')
+  await door.tap('+Entry')
+  await expect.poll(async () => (await door.supervisor.call(venueRoute)).occupancy).toBe(1)
+})
+
+test('AC10 the app opens with no network, and two entries arrive once each, in order, with photos', async ({ page, context, door }) => {
+  await door.open()
+  await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 })
+  await context.setOffline(true)
+  await page.reload()
+  await door.tap('Check Patron')
+  await door.see('Offline')
+  await door.scan(clean)
+  await door.see('Ban list as of')
+  await door.tap('Allow entry')
+  await door.scan(expired)
+  await door.see('EXPIRED')
+  await door.tap('Allow entry')
+  await door.tap('Allow anyway')
+  await door.see('2 unsent')
+  expect(await door.entries()).toEqual([])
+  await context.setOffline(false)
+  const stored = [expired, clean].map(({ name }) => ({ fullName: name, facePhotoPath: expect.any(String), pendingPhotoPaths: [] }))
+  await expect.poll(door.entries, { timeout: 40_000 }).toMatchObject(stored)
+})
+
+test('case 13: another code leaves an open card alone, a double tap is one entry, and other tabs do not scan', async ({ page, door }) => {
+  await door.open()
+  await door.scan(clean)
+  await door.showCode(underage)
+  await door.see(clean.name)
+  await door.showCard(clean)
+  await door.button('Allow entry').dblclick()
+  await door.see('Scan a code')
+  await door.tab('Entry Log')
+  await door.see(clean.name)
+  await expect(page.locator('video')).toHaveCount(0)
+  await expect.poll(door.entries).toHaveLength(1)
+})
+
+test('with the camera denied, Manual Entry takes its photo from the system picker', async ({ page, door }) => {
+  await page.addInitScript(() => Object.assign(window, { isCameraDenied: true }))
+  await door.open()
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), door.tap('Manual Entry')])
+  await chooser.setFiles({ name: 'id.jpg', mimeType: 'image/jpeg', buffer: await jpeg(640, 480) })
+  for (const [label, value] of Object.entries({ Name: 'Mara Quill', 'Date of birth': '3/7/1998', 'ID number': 'Q1' })) {
+    await page.getByLabel(label, { exact: true }).fill(value, { timeout: 60_000 })
+  }
+  await door.tap('Continue')
+  await door.see('Expiry unknown')
+  await door.tap('Allow entry')
+  await expect.poll(door.entries).toMatchObject([{ method: 'manual', dob: '1998-07-03', facePhotoPath: null, idPhotoPath: expect.any(String) }])
+})
