@@ -8,7 +8,14 @@ const { clean, underage, expired } = SAMPLES
 
 test('AC1 a venue that was just set up shows zeros and an empty log', async ({ page, server, door }) => {
   await page.goto(`${server.url}/setup#${await createSetupToken(server.context)}`)
-  const typed = { 'Venue name': 'The Cellar', 'State or region': 'VIC', Capacity: '120', 'Your name': 'Bea Lund', 'E-mail': 'bea@example.test', Password: PASSWORD }
+  const typed = {
+    'Venue name': 'The Cellar',
+    'State or region': 'VIC',
+    Capacity: '120',
+    'Your name': 'Bea Lund',
+    'E-mail': 'bea@example.test',
+    Password: PASSWORD,
+  }
   for (const [label, value] of Object.entries(typed)) await page.getByLabel(label).fill(value)
   await door.tap('Create venue')
   for (const name of ["Today's entries", 'Inside now', 'Active bans', 'Pending ban requests']) {
@@ -23,12 +30,17 @@ test('a wrong password is named', async ({ door }) => {
   await door.see('Incorrect e-mail or password')
 })
 
-test('AC3 a QR, a face photo and Allow save an entry, and the same ID is then seen tonight (case 11)', async ({ page, door }) => {
+test('AC3 a QR, a face photo and Allow save an entry, and the same ID is then seen tonight (case 11)', async ({
+  page,
+  door,
+}) => {
   await door.open()
   await door.scan(clean)
   await door.see('CLEAR')
   await door.tap('Allow entry')
-  await expect.poll(door.entries).toMatchObject([{ method: 'qr', fullName: clean.name, ocrEdited: false, pendingPhotoPaths: [] }])
+  await expect
+    .poll(door.entries)
+    .toMatchObject([{ method: 'qr', fullName: clean.name, ocrEdited: false, pendingPhotoPaths: [] }])
   expect((await door.supervisor.call(venueRoute)).occupancy).toBe(1)
   await door.scan({ ...clean, gender: 'X' })
   await door.see('SEEN TONIGHT')
@@ -57,7 +69,15 @@ test('AC5 an unread name is typed, and the entry is marked as edited', async ({ 
   await door.takeFace()
   await door.see('<img src=x>')
   await door.tap('Allow entry')
-  await expect.poll(door.entries).toMatchObject([{ method: 'photo', ocrEdited: true, idNumber: clean.idNumber, idPhotoPath: expect.any(String), pendingPhotoPaths: [] }])
+  await expect.poll(door.entries).toMatchObject([
+    {
+      method: 'photo',
+      ocrEdited: true,
+      idNumber: clean.idNumber,
+      idPhotoPath: expect.any(String),
+      pendingPhotoPaths: [],
+    },
+  ])
 })
 
 test('AC6 an underage patron needs a second confirmation', async ({ door }) => {
@@ -91,7 +111,11 @@ test('AC9 an exit at 0 leaves occupancy at 0', async ({ page, door }) => {
   await expect.poll(async () => (await door.supervisor.call(venueRoute)).occupancy).toBe(1)
 })
 
-test('AC10 the app opens with no network, and two entries arrive once each, in order, with photos', async ({ page, context, door }) => {
+test('AC10 the app opens with no network, and two entries arrive once each, in order, with photos', async ({
+  page,
+  context,
+  door,
+}) => {
   await door.open()
   await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 })
   await context.setOffline(true)
@@ -108,11 +132,18 @@ test('AC10 the app opens with no network, and two entries arrive once each, in o
   await door.see('2 unsent')
   expect(await door.entries()).toEqual([])
   await context.setOffline(false)
-  const stored = [expired, clean].map(({ name }) => ({ fullName: name, facePhotoPath: expect.any(String), pendingPhotoPaths: [] }))
+  const stored = [expired, clean].map(({ name }) => ({
+    fullName: name,
+    facePhotoPath: expect.any(String),
+    pendingPhotoPaths: [],
+  }))
   await expect.poll(door.entries, { timeout: 40_000 }).toMatchObject(stored)
 })
 
-test('case 13: another code leaves an open card alone, a double tap is one entry, and other tabs do not scan', async ({ page, door }) => {
+test('case 13: another code leaves an open card alone, a double tap is one entry, and other tabs do not scan', async ({
+  page,
+  door,
+}) => {
   await door.open()
   await door.scan(clean)
   await door.showCode(underage)
@@ -137,5 +168,7 @@ test('with the camera denied, Manual Entry takes its photo from the system picke
   await door.tap('Continue')
   await door.see('Expiry unknown')
   await door.tap('Allow entry')
-  await expect.poll(door.entries).toMatchObject([{ method: 'manual', dob: '1998-07-03', facePhotoPath: null, idPhotoPath: expect.any(String) }])
+  await expect
+    .poll(door.entries)
+    .toMatchObject([{ method: 'manual', dob: '1998-07-03', facePhotoPath: null, idPhotoPath: expect.any(String) }])
 })

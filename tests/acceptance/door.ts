@@ -15,7 +15,14 @@ function installCamera() {
     pen.fillStyle = '#444'
     pen.fillRect(0, 0, 1280, 720)
     const scale = picture && Math.min(1100 / picture.width, 620 / picture.height)
-    if (picture) pen.drawImage(picture, 640 - (picture.width * scale) / 2, 360 - (picture.height * scale) / 2, picture.width * scale, picture.height * scale)
+    if (picture)
+      pen.drawImage(
+        picture,
+        640 - (picture.width * scale) / 2,
+        360 - (picture.height * scale) / 2,
+        picture.width * scale,
+        picture.height * scale,
+      )
   }
   setInterval(draw, 100)
   window.holdUp = async (src) => {
@@ -35,7 +42,11 @@ export const test = base.extend({
   server: [
     // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
-      const server = await startTestServer({ port: 0, clock: { nowMs: Date.now }, webDir: join(import.meta.dirname, '../../dist/web') })
+      const server = await startTestServer({
+        port: 0,
+        clock: { nowMs: Date.now },
+        webDir: join(import.meta.dirname, '../../dist/web'),
+      })
       await use(server)
       await server.close()
     },
@@ -45,7 +56,10 @@ export const test = base.extend({
   door: async ({ page, context, server }, use) => {
     const faults = []
     page.on('pageerror', (error) => faults.push(error.message))
-    context.on('request', (request) => /^http/.test(request.url()) && !request.url().startsWith(server.url) && faults.push(request.url()))
+    context.on(
+      'request',
+      (request) => /^http/.test(request.url()) && !request.url().startsWith(server.url) && faults.push(request.url()),
+    )
     await page.addInitScript(installCamera)
     const supervisor = await server.addVenue()
     const guard = await server.addGuard(supervisor)

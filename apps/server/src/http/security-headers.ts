@@ -16,7 +16,8 @@ export async function sendSecurityHeaders(app: FastifyInstance): Promise<void> {
         imgSrc: [SELF, 'blob:', 'data:'],
         mediaSrc: [SELF, 'blob:'],
         connectSrc: [SELF, 'blob:', 'data:'],
-        workerSrc: [SELF],
+        // Expo starts SQLite's worker through a blob on a cross-origin isolated page.
+        workerSrc: [SELF, 'blob:'],
         objectSrc: [NONE],
         baseUri: [NONE],
         formAction: [SELF],
