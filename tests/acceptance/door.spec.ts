@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test'
 import { venueRoute } from '@venue-door/protocol/routes/venue'
 import { createSetupToken } from '../../apps/server/src/features/accounts/setup'
-import { jpeg, PASSWORD } from '../../apps/server/test/harness'
+import { BAN, jpeg, PASSWORD } from '../../apps/server/test/harness'
 import { SAMPLES, test } from './door'
 
 const { clean, underage, expired } = SAMPLES
@@ -61,7 +61,7 @@ test('AC5 an unread name is typed, and the entry is marked as edited', async ({ 
   await door.tap('Capture ID instead')
   await door.showCard({ ...clean, name: '' })
   await door.tap('Take ID photo')
-  await expect(page.getByLabel('Date of birth')).toHaveValue('12 April 1999', { timeout: 60_000 })
+  await expect(page.getByLabel('Date of birth')).toHaveValue('12 Apr 1999', { timeout: 60_000 })
   await door.tap('Continue')
   await door.see('Enter the name')
   await page.getByLabel('Name', { exact: true }).fill('<img src=x>')
@@ -171,4 +171,36 @@ test('with the camera denied, Manual Entry takes its photo from the system picke
   await expect
     .poll(door.entries)
     .toMatchObject([{ method: 'manual', dob: '1998-07-03', facePhotoPath: null, idPhotoPath: expect.any(String) }])
+})
+
+test('a photographed card is read after opening with no network, following the hint', async ({
+  page,
+  context,
+  door,
+}) => {
+  await door.open()
+  await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 })
+  await context.setOffline(true)
+  await page.reload()
+  await door.tap('Check Patron')
+  await door.see('No code found')
+  await door.tap('Capture ID instead')
+  await door.showCard(clean)
+  await door.tap('Take ID photo')
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue(clean.name, { timeout: 40_000 })
+})
+
+test("a guard's request reaches the supervisor at once, and approving it makes it active", async ({
+  page,
+  server,
+  door,
+}) => {
+  await door.signIn(PASSWORD, door.supervisor.email)
+  await page.getByRole('button', { name: 'Pending ban requests' }).click()
+  await door.guard.push(server.command('ban.raise', BAN))
+  await page.getByRole('button', { name: BAN.patronName }).click()
+  await door.tap('Approve')
+  await door.see('No pending requests')
+  await door.tab('Dashboard')
+  await expect(page.getByRole('button', { name: 'Active bans' }).getByText('1', { exact: true })).toBeVisible()
 })

@@ -67,6 +67,7 @@ export const test = base.extend({
     const show = (svg) => page.evaluate((src) => window.holdUp(src), `data:image/svg+xml,${encodeURIComponent(svg)}`)
     const door = {
       supervisor,
+      guard,
       button,
       tap: (name) => button(name).click(),
       tab: (name) => page.getByRole('tablist').getByText(name, { exact: true }).click(),
@@ -74,9 +75,9 @@ export const test = base.extend({
       showCode: async (content) => show(await qrSvg(typeof content === 'string' ? content : JSON.stringify(content))),
       showCard: (sample) => show(cardSvg(sample)),
       entries: async () => (await supervisor.call(entriesRoute)).items,
-      async signIn(password = PASSWORD) {
+      async signIn(password = PASSWORD, email = guard.email) {
         await page.goto(server.url)
-        await page.getByLabel('E-mail').fill(guard.email)
+        await page.getByLabel('E-mail').fill(email)
         await page.getByLabel('Password').fill(password)
         await door.tap('Sign in')
       },

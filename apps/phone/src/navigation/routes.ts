@@ -9,6 +9,7 @@ export type Routes = {
   'Entry Log': undefined
   'Check Patron': undefined
   Bans: { segment: BanSegment }
+  Ban: { id: string }
   Settings: undefined
   Entry: { entry: PatronEntry }
   'Inside now': undefined

@@ -44,6 +44,7 @@ export function BansScreen({ route: { params } }: { route: RouteProp<Routes, 'Ba
           <Row
             lead={<StoredPhoto path={ban.patronPhotoPath} label={ban.patronName} style={{ width: 56, height: 56 }} />}
             title={ban.patronName}
+            onPress={() => go.navigate('Ban', { id: ban.id })}
             detail={`${REASON_LABELS[ban.reasonCategory]} · ${ban.endsAt ? `until ${formatShortDate(ban.endsAt)}` : 'no end'}`}
           />
         )}

@@ -126,6 +126,7 @@ export function CheckPatronScreen(): ReactNode {
                 check={check}
                 details={check.details}
                 onEdit={() => send({ type: 'edit' })}
+                onDiscard={finish}
                 onAllow={() => save(null)}
               >
                 {deny}

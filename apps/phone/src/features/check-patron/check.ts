@@ -97,3 +97,8 @@ export function saveCheck(client: DoorClient, check: Check, denyReason: string |
     },
   })
 }
+
+export function disagreementIn({ disagreements }: IdReading): string | null {
+  const pairs = disagreements.map(({ values }) => values.join(' and '))
+  return pairs.length > 0 ? `The ID disagrees with itself: ${pairs.join('; ')}` : null
+}

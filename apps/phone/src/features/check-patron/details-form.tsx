@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { type FieldName, isPossibleBirthDate, parseTypedDate } from '@venue-door/id-reader'
 import { Gender, LIMITS, requiredText } from '@venue-door/protocol'
-import { formatDate } from '@venue-door/rules'
+import { formatShortDate } from '@venue-door/rules'
 import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { View } from 'react-native'
@@ -12,7 +12,7 @@ import { Photo } from '../../ui/photo'
 import { Scroll } from '../../ui/screen'
 import { Text } from '../../ui/text'
 import { colors, layout } from '../../ui/theme'
-import { type Check, type Details, detailsAsRead } from './check'
+import { type Check, type Details, detailsAsRead, disagreementIn } from './check'
 
 const DATE_HINT = 'Type a real date, like 29/07/1983'
 
@@ -44,12 +44,12 @@ interface Props {
 
 export function DetailsForm({ check, today, children, onRetake, onDone }: Props): ReactNode {
   const start = check.details ?? detailsAsRead(check.reading)
-  const inWords = (date: string | null): string => (date ? formatDate(date) : '')
+  const inWords = (date: string | null): string => (date ? formatShortDate(date) : '')
   const { control, handleSubmit, watch, setValue } = useForm({
     resolver: zodResolver(detailsSchema(today)),
     defaultValues: { ...start, dob: inWords(start.dob), idExpiry: inWords(start.idExpiry) },
   })
-  const { notPrinted, alternatives, disagreements } = check.reading
+  const { notPrinted, alternatives } = check.reading
   const field = (name: FieldName) => {
     const cause = name in alternatives ? 'Day or month first? Check the ID' : 'Could not be read'
     return { control, name, highlight: notPrinted.includes(name) ? undefined : cause }
@@ -62,10 +62,7 @@ export function DetailsForm({ check, today, children, onRetake, onDone }: Props)
           <Photo uri={check.idPhoto?.uri} label="ID photo" style={{ flex: 1, height: 80 }} />
           {onRetake && <Button label="Retake" onPress={onRetake} />}
         </View>
-        <Banner tone="caution">
-          {disagreements.length > 0 &&
-            `The ID disagrees with itself: ${disagreements.map(({ values }) => values.join(' and ')).join('; ')}`}
-        </Banner>
+        <Banner tone="caution">{disagreementIn(check.reading)}</Banner>
         <FormField {...field('fullName')} label="Name" autoCapitalize="characters" />
         <View style={[layout.row, { alignItems: 'flex-start' }]}>
           <View style={layout.fill}>

@@ -5,7 +5,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import OctagonX from 'lucide-react-native/icons/octagon-x'
 import Pencil from 'lucide-react-native/icons/pencil'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import { type ReactNode, useEffect, useState } from 'react'
+import X from 'lucide-react-native/icons/x'
+import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useClient, useClientState, useView } from '../../session/client'
 import { Banner, Button } from '../../ui/controls'
@@ -13,7 +14,7 @@ import { Photo } from '../../ui/photo'
 import { AfterDoubleTap, Dialog } from '../../ui/screen'
 import { Text } from '../../ui/text'
 import { colors, layout, tones } from '../../ui/theme'
-import type { Check, Details, Verdict } from './check'
+import { type Check, type Details, disagreementIn, type Verdict } from './check'
 import { Findings } from './findings'
 
 const SIGNALS = {
@@ -45,14 +46,18 @@ interface Props {
   children: ReactNode
   onEdit(): void
   onAllow(): void
+  onDiscard(): void
 }
 
-export function VerificationCard({ check, details, children, onEdit, onAllow }: Props): ReactNode {
+export function VerificationCard({ check, details, children, onEdit, onAllow, onDiscard }: Props): ReactNode {
   const client = useClient()
-  const { calendar } = useView()
+  const { calendar, unsentIds } = useView()
   const syncedAt = useClientState(({ sync }) => sync.syncedAt)
   const [asked, setAsked] = useState<{ flags: string } | null>(null)
-  const verdict = client.assess(details)
+  // For an instant after saving, the patron's own entry would read as an earlier visit.
+  const shown = useRef<Verdict>(null)
+  if (!shown.current || !unsentIds.has(check.localId)) shown.current = client.assess(details)
+  const verdict = shown.current
   const { tone, word } = headline(verdict, syncedAt !== null)
   const { Icon, vibration } = SIGNALS[tone]
   const { ground, ink } = tones[tone]
@@ -80,6 +85,7 @@ export function VerificationCard({ check, details, children, onEdit, onAllow }: 
         </Text>
       </View>
       <ScrollView contentContainerStyle={[layout.stack, { gap: 8, paddingBottom: 0 }]}>
+        <Banner tone="caution">{disagreementIn(check.reading)}</Banner>
         <Findings flags={verdict.flags} />
         <View style={layout.row}>
           <Photo uri={check.idPhoto?.uri} label="ID photo" style={PHOTO} />
@@ -99,7 +105,10 @@ export function VerificationCard({ check, details, children, onEdit, onAllow }: 
                 : 'Expiry unknown'}
             </Text>
           </View>
-          <Button label="Edit details" icon={Pencil} hidesLabel onPress={onEdit} />
+          <View style={{ gap: 4 }}>
+            <Button label="Edit details" icon={Pencil} hidesLabel onPress={onEdit} />
+            <Button label="Start again" icon={X} hidesLabel onPress={onDiscard} />
+          </View>
         </View>
         <Banner tone="caution">{!syncedAt && 'This phone does not have the whole ban list.'}</Banner>
         <Text kind="quiet">

@@ -6,9 +6,9 @@ import { View } from 'react-native'
 import { type Routes, useGo } from '../../navigation/routes'
 import { guardName, useView } from '../../session/client'
 import { Banner } from '../../ui/controls'
+import { Facts } from '../../ui/facts'
 import { StoredPhoto } from '../../ui/photo'
 import { Screen, Scroll } from '../../ui/screen'
-import { Text } from '../../ui/text'
 import { layout } from '../../ui/theme'
 
 const PHOTO = { flex: 1, aspectRatio: 1 }
@@ -38,16 +38,7 @@ export function EntryScreen({ route }: { route: RouteProp<Routes, 'Entry'> }): R
           <StoredPhoto path={entry.idPhotoPath} size="full" label="ID photo" style={PHOTO} />
           <StoredPhoto path={entry.facePhotoPath} size="full" label="Face photo" style={PHOTO} />
         </View>
-        {Object.entries(facts)
-          .filter(([, value]) => value)
-          .map(([label, value]) => (
-            <View key={label} style={[layout.row, layout.ruled, { paddingBottom: 10 }]}>
-              <Text kind="quiet" style={{ width: 90 }}>
-                {label}
-              </Text>
-              <Text style={layout.fill}>{value}</Text>
-            </View>
-          ))}
+        <Facts facts={facts} />
       </Scroll>
     </Screen>
   )
