@@ -204,3 +204,23 @@ test("a guard's request reaches the supervisor at once, and approving it makes i
   await door.tab('Dashboard')
   await expect(page.getByRole('button', { name: 'Active bans' }).getByText('1', { exact: true })).toBeVisible()
 })
+
+test("a request raised from an entry takes that check's details and photo", async ({ page, door }) => {
+  await door.open()
+  await door.scan(clean)
+  await door.tap('Allow entry')
+  await door.tab('Entry Log')
+  await page.getByRole('button', { name: clean.name }).click()
+  await door.tap('Ban or warn')
+  await door.tap('Submit')
+  await door.see('Choose a reason')
+  for (const choice of ['Theft', 'No end', 'Submit']) await door.tap(choice)
+  const raised = {
+    status: 'pending',
+    patronDob: clean.dob,
+    idNumber: clean.idNumber,
+    evidencePaths: [expect.any(String)],
+    pendingPhotoPaths: [],
+  }
+  await expect.poll(async () => (await door.supervisor.pull()).changes.bans.rows).toMatchObject([raised])
+})

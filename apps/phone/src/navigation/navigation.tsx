@@ -10,6 +10,7 @@ import Settings from 'lucide-react-native/icons/settings'
 import { type ReactNode, useEffect } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { BanFormScreen } from '../features/bans/ban-form-screen'
 import { BanScreen } from '../features/bans/ban-screen'
 import { BansScreen } from '../features/bans/bans-screen'
 import { CheckPatronScreen } from '../features/check-patron/check-patron-screen'
@@ -72,6 +73,7 @@ export function Navigation(): ReactNode {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Entry" component={EntryScreen} />
         <Stack.Screen name="Ban" component={BanScreen} />
+        <Stack.Screen name="New ban" component={BanFormScreen} />
         <Stack.Screen name="Inside now" component={CounterEventsScreen} />
         <Stack.Screen name="Needs attention" component={NeedsAttentionScreen} />
       </Stack.Navigator>

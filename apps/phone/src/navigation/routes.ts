@@ -10,6 +10,7 @@ export type Routes = {
   'Check Patron': undefined
   Bans: { segment: BanSegment }
   Ban: { id: string }
+  'New ban': { entry?: PatronEntry }
   Settings: undefined
   Entry: { entry: PatronEntry }
   'Inside now': undefined

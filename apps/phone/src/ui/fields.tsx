@@ -1,8 +1,11 @@
+import { parseTypedDate } from '@venue-door/id-reader'
 import type { ReactNode } from 'react'
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form'
 import { TextInput, type TextInputProps, View } from 'react-native'
+import { z } from 'zod'
+import { Button } from './controls'
 import { Text } from './text'
-import { colors, fonts } from './theme'
+import { colors, fonts, layout } from './theme'
 
 type FieldProps = TextInputProps & { label: string; error?: string; highlight?: string }
 
@@ -49,5 +52,47 @@ export function FormField<Values extends FieldValues, Parsed>({
       error={fieldState.error?.message}
       highlight={field.value ? undefined : highlight}
     />
+  )
+}
+
+export const DATE_HINT = 'Type a real date, like 29/07/1983'
+export const OptionalDate = z
+  .string()
+  .trim()
+  .refine((typed) => !typed || parseTypedDate(typed), DATE_HINT)
+  .transform(parseTypedDate)
+
+export function ChoiceField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  label,
+  choices,
+}: {
+  control: Control<Values, unknown, Parsed>
+  name: Path<Values>
+  label: string
+  choices: Record<string, string>
+}): ReactNode {
+  const { field, fieldState } = useController({ control, name })
+  return (
+    <View style={{ gap: 2 }}>
+      <Text kind="quiet">{label}</Text>
+      <View style={[layout.row, { flexWrap: 'wrap', gap: 4 }]}>
+        {Object.entries(choices).map(([value, words]) => (
+          <Button
+            key={value}
+            label={words}
+            tone={value === field.value ? 'sign' : 'plain'}
+            style={{ flexGrow: 1 }}
+            onPress={() => field.onChange(value)}
+          />
+        ))}
+      </View>
+      {fieldState.error && (
+        <Text kind="quiet" color={colors.stopInk}>
+          {fieldState.error.message}
+        </Text>
+      )}
+    </View>
   )
 }

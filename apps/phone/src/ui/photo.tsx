@@ -36,18 +36,28 @@ export function StoredPhoto({
   ...props
 }: PhotoProps & { path: string | null; size?: 'full' | 'thumbnail' }): ReactNode {
   const client = useClient()
-  const [uri, setUri] = useState<string>()
+  const [jpeg, setJpeg] = useState<Uint8Array | null>(null)
   useEffect(() => {
     let isCurrent = true
-    const loading = (path ? client.loadPhoto(path, size) : Promise.resolve(null)).then(
-      (jpeg) => jpeg && device.showable(jpeg),
-      () => null,
-    )
-    void loading.then((shown) => isCurrent && setUri(shown?.uri))
+    setJpeg(null)
+    if (path)
+      client.loadPhoto(path, size).then(
+        (loaded) => isCurrent && setJpeg(loaded),
+        () => undefined,
+      )
     return () => {
       isCurrent = false
-      void loading.then((shown) => shown?.release())
     }
   }, [client, path, size])
+  return <JpegPhoto jpeg={jpeg} {...props} />
+}
+
+export function JpegPhoto({ jpeg, ...props }: PhotoProps & { jpeg: Uint8Array | null }): ReactNode {
+  const [uri, setUri] = useState<string>()
+  useEffect(() => {
+    const shown = jpeg && device.showable(jpeg)
+    setUri(shown?.uri)
+    return shown?.release
+  }, [jpeg])
   return <Photo uri={uri} {...props} />
 }

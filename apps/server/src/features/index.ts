@@ -2,6 +2,7 @@ import type { Feature } from '../feature'
 import type { ServerOptions } from '../server'
 import { accounts } from './accounts'
 import { backups } from './backups'
+import { banImport } from './ban-import'
 import { bans } from './bans'
 import { diagnostics } from './diagnostics'
 import { entries } from './entries'
@@ -17,6 +18,7 @@ export function createFeatures(options: ServerOptions): Feature[] {
     accounts(options.recoveryKey),
     backups(options.backups),
     bans,
+    banImport,
     diagnostics,
     entries,
     incidents,

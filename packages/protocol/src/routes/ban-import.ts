@@ -82,28 +82,11 @@ export const importBansRoute = defineRoute({
   }),
 })
 
-export const BanImport = z.object({
-  id: z.string(),
-  importedBy: z.string(),
-  at: z.string(),
-  banCount: z.int(),
-  undoneAt: z.string().nullable(),
-})
-export type BanImport = z.infer<typeof BanImport>
-
-export const banImportsRoute = defineRoute({
-  method: 'GET',
-  path: '/ban-imports',
-  summary: 'The latest imports, newest first',
-  access: 'supervisor',
-  response: z.object({ items: z.array(BanImport) }),
-})
-
 export const undoImportRoute = defineRoute({
   method: 'POST',
   path: '/ban-imports/:id/undo',
   summary: 'Remove the bans that an import added',
   access: 'supervisor',
   params: ById,
-  response: BanImport,
+  response: z.object({ removedCount: z.int() }),
 })

@@ -49,6 +49,7 @@ export function BansScreen({ route: { params } }: { route: RouteProp<Routes, 'Ba
           />
         )}
       />
+      <Button label="New" tone="sign" onPress={() => go.navigate('New ban', {})} style={{ margin: 12 }} />
     </Screen>
   )
 }

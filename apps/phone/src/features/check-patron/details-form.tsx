@@ -7,14 +7,12 @@ import { useForm } from 'react-hook-form'
 import { View } from 'react-native'
 import { z } from 'zod'
 import { Banner, Button } from '../../ui/controls'
-import { FormField } from '../../ui/fields'
+import { DATE_HINT, FormField, OptionalDate } from '../../ui/fields'
 import { Photo } from '../../ui/photo'
 import { Scroll } from '../../ui/screen'
 import { Text } from '../../ui/text'
 import { colors, layout } from '../../ui/theme'
 import { type Check, type Details, detailsAsRead, disagreementIn } from './check'
-
-const DATE_HINT = 'Type a real date, like 29/07/1983'
 
 function detailsSchema(today: string) {
   return z.object({
@@ -24,11 +22,7 @@ function detailsSchema(today: string) {
       .transform((typed) => parseTypedDate(typed) ?? '')
       .refine((dob) => dob && isPossibleBirthDate(dob, today), DATE_HINT),
     idNumber: requiredText(LIMITS.idNumberLength, 'Enter the ID number'),
-    idExpiry: z
-      .string()
-      .trim()
-      .refine((typed) => !typed || parseTypedDate(typed), DATE_HINT)
-      .transform(parseTypedDate),
+    idExpiry: OptionalDate,
     gender: Gender,
   })
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { type Routes, useGo } from '../../navigation/routes'
 import { guardName, useView } from '../../session/client'
-import { Banner } from '../../ui/controls'
+import { Banner, Button } from '../../ui/controls'
 import { Facts } from '../../ui/facts'
 import { StoredPhoto } from '../../ui/photo'
 import { Screen, Scroll } from '../../ui/screen'
@@ -14,6 +14,7 @@ import { layout } from '../../ui/theme'
 const PHOTO = { flex: 1, aspectRatio: 1 }
 
 export function EntryScreen({ route }: { route: RouteProp<Routes, 'Entry'> }): ReactNode {
+  const go = useGo()
   const view = useView()
   const entry = view.entries.find(({ id }) => id === route.params.entry.id) ?? route.params.entry
   const facts = {
@@ -31,7 +32,7 @@ export function EntryScreen({ route }: { route: RouteProp<Routes, 'Entry'> }): R
     Notes: entry.marks.map((mark) => MARK_LABELS[mark]).join('. '),
   }
   return (
-    <Screen title={entry.fullName || 'No ID'} onBack={useGo().goBack}>
+    <Screen title={entry.fullName || 'No ID'} onBack={go.goBack}>
       <Banner>{entry.pendingPhotoPaths.length > 0 && 'Photo pending'}</Banner>
       <Scroll>
         <View style={layout.row}>
@@ -40,6 +41,7 @@ export function EntryScreen({ route }: { route: RouteProp<Routes, 'Entry'> }): R
         </View>
         <Facts facts={facts} />
       </Scroll>
+      <Button label="Ban or warn" onPress={() => go.navigate('New ban', { entry })} style={{ margin: 12 }} />
     </Screen>
   )
 }
