@@ -116,11 +116,7 @@ test('AC10 the app opens with no network, and two entries arrive once each, in o
   context,
   door,
 }) => {
-  await door.open()
-  await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 })
-  await context.setOffline(true)
-  await page.reload()
-  await door.tap('Check Patron')
+  await door.openOffline()
   await door.see('Offline')
   await door.scan(clean)
   await door.see('Ban list as of')
@@ -173,16 +169,8 @@ test('with the camera denied, Manual Entry takes its photo from the system picke
     .toMatchObject([{ method: 'manual', dob: '1998-07-03', facePhotoPath: null, idPhotoPath: expect.any(String) }])
 })
 
-test('a photographed card is read after opening with no network, following the hint', async ({
-  page,
-  context,
-  door,
-}) => {
-  await door.open()
-  await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 })
-  await context.setOffline(true)
-  await page.reload()
-  await door.tap('Check Patron')
+test('a photographed card is read after opening with no network, following the hint', async ({ page, door }) => {
+  await door.openOffline()
   await door.see('No code found')
   await door.tap('Capture ID instead')
   await door.showCard(clean)

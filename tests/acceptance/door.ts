@@ -85,6 +85,13 @@ export const test = base.extend({
         await door.signIn()
         await door.tap('Check Patron')
       },
+      async openOffline() {
+        await door.open()
+        await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 })
+        await context.setOffline(true)
+        await page.reload()
+        await door.tap('Check Patron')
+      },
       async takeFace() {
         await expect(button('Take face photo')).toBeVisible()
         await show(faceSvg(1))

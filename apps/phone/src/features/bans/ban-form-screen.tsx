@@ -51,7 +51,7 @@ export function BanFormScreen({
     patronDob: entry?.dob ? formatShortDate(entry.dob) : '',
     idNumber: entry?.idNumber ?? '',
   }
-  const { control, handleSubmit, watch, setError } = useForm({
+  const { control, handleSubmit, watch, setError, formState } = useForm({
     resolver: zodResolver(BanForm),
     defaultValues: { ...patron, kind: 'ban', description: '', club: venue.name, state: venue.state, lastDay: '' },
   })
@@ -113,7 +113,9 @@ export function BanFormScreen({
         {watch('length') === 'date' && (
           <FormField control={control} name="lastDay" label="Last day" placeholder="DD/MM/YYYY" />
         )}
-        <Banner tone="stop">{error}</Banner>
+        <Banner tone="stop">
+          {Object.keys(formState.errors).length > 0 ? 'Check the fields marked above' : error}
+        </Banner>
         <Button label="Submit" tone="sign" isDoorSize onPress={submit} />
       </Scroll>
       {isLeaving && (
