@@ -112,7 +112,6 @@ test('AC9 an exit at 0 leaves occupancy at 0', async ({ page, door }) => {
 })
 
 test('AC10 the app opens with no network, and two entries arrive once each, in order, with photos', async ({
-  page,
   context,
   door,
 }) => {
