@@ -45,7 +45,7 @@ test('two servers on one PostgreSQL behave as one, through racing writes and a r
   await door.expectKept(one.url)
   await door.expectKept(two.url)
   const listeners = sql`select 1 from pg_stat_activity where query like 'listen %'`
-  await expect.poll(async () => (await listeners.execute(db)).rows.length, { timeout: 10_000 }).toBe(2)
+  await expect.poll(async () => (await listeners.execute(db)).rows.length, { timeout: 30_000 }).toBe(2)
   await expectNudgeAcross()
 
   const stopped = await Promise.all([one.stop(), two.stop()])

@@ -1,8 +1,9 @@
 import { venueRoute } from '@venue-door/protocol/routes/venue'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@venue-door/rules'
-import { expect, test, vi } from 'vitest'
+import { expect, test } from 'vitest'
 import { BAN, jpeg, PATRON } from '../../apps/server/test/harness'
 import { INCIDENT } from '../../apps/server/test/samples'
+import { eventually } from '../support/eventually'
 import { OFFLINE, only } from '../support/test-phone'
 import { startWorld } from '../support/world'
 
@@ -106,7 +107,7 @@ test('case 5: the night the clocks go back is one night, in order, and ends at 2
   expect(phone.view.entries.map(({ id }) => id)).toEqual(ids.toReversed())
 
   time.advance(1_000)
-  await vi.waitFor(() => expect(phone.view).toMatchObject({ night: '2026-04-05', venue: { occupancy: 0 } }))
+  await eventually(() => expect(phone.view).toMatchObject({ night: '2026-04-05', venue: { occupancy: 0 } }))
   await phone.reconnect()
   expect(await storedEntries()).toMatchObject(ids.map((id) => ({ id, night: '2026-04-04' })))
 })
@@ -135,7 +136,7 @@ test('case 10: a ban ends at 06:00 on a phone that is offline', async () => {
   expect(phone.client.assess(RORY).gate).toBe('blocked')
   time.advanceTo('2027-01-16T19:00:00Z')
   expect(phone.client.assess(RORY)).toMatchObject({ gate: 'open', flags: [] })
-  await vi.waitFor(() => expect(phone.view).toMatchObject({ bans: [], counts: { activeBans: 0 } }))
+  await eventually(() => expect(phone.view).toMatchObject({ bans: [], counts: { activeBans: 0 } }))
 })
 
 test('case 11: an ID passed back to the other door is seen tonight, with the first face, offline too', async () => {
@@ -144,7 +145,7 @@ test('case 11: an ID passed back to the other door is seen tonight, with the fir
   const id = await north.allow(JORDAN, [photo, await jpeg(900, 1_200)])
   await north.client.syncNow()
   await south.client.syncNow()
-  await vi.waitFor(() => expect(south.rowCount('cached_photos')).toBe(1))
+  await eventually(() => expect(south.rowCount('cached_photos')).toBe(1))
   south.wire = OFFLINE
   time.advance(5 * MINUTE_MS)
 

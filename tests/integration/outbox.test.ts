@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@venue-door/rules'
 import { sql } from 'kysely'
-import { describe, expect, test, vi } from 'vitest'
+import { describe, expect, test } from 'vitest'
 import { BAN, jpeg, PATRON } from '../../apps/server/test/harness'
 import { INCIDENT, INSPECTION } from '../../apps/server/test/samples'
+import { eventually } from '../support/eventually'
 import { answering, LOGIN_PAGE, LOSING_REPLIES, OFFLINE, ONLINE, only, SILENT, settle } from '../support/test-phone'
 import { startWorld } from '../support/world'
 
@@ -79,7 +80,7 @@ describe('case 22: one bad command among three', () => {
 
     await sql`drop function fail cascade`.execute(server.db)
     time.advance(5 * MINUTE_MS)
-    await vi.waitFor(() => expect(phone.state.attention).toEqual([]))
+    await eventually(() => expect(phone.state.attention).toEqual([]))
     expect(await storedEntries()).toHaveLength(3)
   })
 })
@@ -158,7 +159,7 @@ describe('case 23: the app is killed', () => {
     const phone = await addPhone()
     phone.wire = only('/push', LOSING_REPLIES)
     await phone.allow()
-    await vi.waitFor(async () => expect(await storedEntries()).toHaveLength(1))
+    await eventually(async () => expect(await storedEntries()).toHaveLength(1))
     await phone.restart()
     const seen = new Set()
     phone.client.subscribe(() => seen.add(`${phone.view.venue.occupancy} inside, ${phone.view.entries.length} logged`))
@@ -194,10 +195,10 @@ test.each([
   })
 
   phone.wire = ONLINE
-  await vi.waitFor(() => {
+  await eventually(() => {
     time.advance(2_000)
     expect(phone.state.sync).toMatchObject({ connection: 'online', unsentCount: 0, pendingPhotoCount: 0 })
-  }, 20_000)
+  })
   expect(idsOf(await storedEntries())).toEqual(ids)
 })
 
@@ -256,10 +257,10 @@ test.each([
     return new Promise((resolve) => delayed.push({ reply, release: () => resolve(reply) }))
   })
   const recordId = await phone.submit(add, data, [photo])
-  await vi.waitFor(() => expect(delayed).toHaveLength(1))
+  await eventually(() => expect(delayed).toHaveLength(1))
   expect(await delayed[0].reply.text()).toContain(recordId)
   await phone.submit(remove, { recordId })
-  await vi.waitFor(() => expect(phone.state.sync.unsentCount).toBe(0))
+  await eventually(() => expect(phone.state.sync.unsentCount).toBe(0))
 
   const lengths = new Set()
   phone.client.subscribe(() => lengths.add(phone.view[list].length))

@@ -1,8 +1,9 @@
 import { LIMITS } from '@venue-door/protocol'
-import { DAY_MS, MINUTE_MS } from '@venue-door/rules'
+import { DAY_MS } from '@venue-door/rules'
 import sharp from 'sharp'
-import { expect, test, vi } from 'vitest'
+import { expect, test } from 'vitest'
 import { BAN, jpeg } from '../../apps/server/test/harness'
+import { eventually } from '../support/eventually'
 import { answering, LOGIN_PAGE, OFFLINE, ONLINE, only, settle } from '../support/test-phone'
 import { startWorld } from '../support/world'
 
@@ -28,7 +29,7 @@ test('a photo is tried five times with growing waits, stays pending, and goes wh
     return links.get(request.body)
   }
   await phone.allow({}, [photo, null])
-  await vi.waitFor(() => expect(triedAtS).toHaveLength(1))
+  await eventually(() => expect(triedAtS).toHaveLength(1))
   for (let second = 0; second < 90; second++) {
     time.advance(1_000)
     await settle()
@@ -39,7 +40,7 @@ test('a photo is tried five times with growing waits, stays pending, and goes wh
 
   phone.wire = ONLINE
   await phone.restart()
-  await vi.waitFor(() => expect(phone.view.entries[0].pendingPhotoPaths).toEqual([]))
+  await eventually(() => expect(phone.view.entries[0].pendingPhotoPaths).toEqual([]))
 })
 
 test('a photo that the server refuses needs attention, and holds up no other', async () => {
@@ -73,7 +74,7 @@ test('bans’ photos and tonight’s faces are fetched ahead, and leave with the
   await north.allow({}, [photo, photo])
   await north.client.syncNow()
   await south.client.syncNow()
-  await vi.waitFor(() => expect(south.rowCount('cached_photos')).toBe(2))
+  await eventually(() => expect(south.rowCount('cached_photos')).toBe(2))
 
   const [{ patronPhotoPath }] = south.view.bans
   const [{ idPhotoPath }] = south.view.entries
@@ -84,10 +85,10 @@ test('bans’ photos and tonight’s faces are fetched ahead, and leave with the
   expect(await south.client.loadPhoto(idPhotoPath, 'full')).toBeNull()
 
   time.advance(DAY_MS)
-  await vi.waitFor(() => expect(south.rowCount('cached_photos')).toBe(1))
+  await eventually(() => expect(south.rowCount('cached_photos')).toBe(1))
   await updateBan(banId, { status: 'rejected' })
   await south.reconnect()
-  await vi.waitFor(() => expect(south.rowCount('cached_photos')).toBe(0))
+  await eventually(() => expect(south.rowCount('cached_photos')).toBe(0))
 })
 
 test('a login page is never kept as a photo', async () => {
@@ -101,8 +102,8 @@ test('a login page is never kept as a photo', async () => {
   expect(south.rowCount('cached_photos')).toBe(0)
 
   south.wire = ONLINE
-  await vi.waitFor(() => {
-    time.advance(MINUTE_MS)
+  await eventually(() => {
+    time.advance(10_000)
     expect(south.rowCount('cached_photos')).toBe(1)
   })
 })

@@ -4,11 +4,12 @@ import { refreshRoute } from '@venue-door/protocol/routes/auth'
 import { entriesRoute } from '@venue-door/protocol/routes/entries'
 import { venueRoute } from '@venue-door/protocol/routes/venue'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@venue-door/rules'
-import { expect, test, vi } from 'vitest'
+import { expect, test } from 'vitest'
 import { issuePasswordCode } from '../../apps/server/src/features/accounts/codes'
 import { hashPassword, setPasswordHash } from '../../apps/server/src/features/accounts/passwords'
 import { createSetupToken } from '../../apps/server/src/features/accounts/setup'
 import { jpeg, PASSWORD, PATRON } from '../../apps/server/test/harness'
+import { eventually } from '../support/eventually'
 import { realNetwork } from '../support/node-ports'
 import { answering, OFFLINE, ONLINE, only, SERVER_URL, settle } from '../support/test-phone'
 import { signInOn, startWorld } from '../support/world'
@@ -90,7 +91,7 @@ test('a phone recovers by itself from a server that rejected every token for a w
   expect(phone.state).toMatchObject({ session: { mode: 'read-only' }, attention: [{ cause: 'stranded' }] })
   phone.wire = ONLINE
   time.advance(MINUTE_MS)
-  await vi.waitFor(() => expect(phone.state).toMatchObject({ session: { mode: 'full' }, attention: [] }))
+  await eventually(() => expect(phone.state).toMatchObject({ session: { mode: 'full' }, attention: [] }))
   expect(await storedEntries()).toHaveLength(1)
 })
 
@@ -103,7 +104,7 @@ test('signing out hides the data, and ends the tokens on the phone and on the se
   expect(phone.state).toMatchObject({ session: { status: 'signed-out', reason: null }, view: null })
   expect(await phone.client.loadPhoto(idPhotoPath, 'full')).toBeNull()
   for (const token of [accessToken, refreshToken]) expect([...phone.secrets.values()].join()).not.toContain(token)
-  await vi.waitFor(() => expect(server.nobody.call(refreshRoute, { body: { refreshToken } })).rejects.toThrow())
+  await eventually(() => expect(server.nobody.call(refreshRoute, { body: { refreshToken } })).rejects.toThrow())
 })
 
 test('case 24: Ivo’s unsent entries stay his after Bea signs in', async () => {
@@ -158,7 +159,7 @@ test.each([
   await leave(phone)
   await revoke(phone)
   time.advance(MINUTE_MS)
-  await vi.waitFor(() => {
+  await eventually(() => {
     expect(phone.state).toMatchObject({ session: { reason: 'device_revoked' }, knownGuards: [] })
     expect([phone.holds('Rory'), phone.holds('Jordan'), phone.rowCount('outbox_photos')]).toEqual([false, false, 0])
   })
@@ -217,10 +218,10 @@ test('over a real socket a new ban arrives with no poll, and without one it arri
   const polling = await addPhone()
   await settle()
   await server.addBan(supervisor)
-  await vi.waitFor(() => expect(live.view.counts.activeBans).toBe(1), 10_000)
+  await eventually(() => expect(live.view.counts.activeBans).toBe(1))
   expect(polling.view.counts.activeBans).toBe(0)
   time.advance(10_000)
-  await vi.waitFor(() => expect(polling.view.counts.activeBans).toBe(1))
+  await eventually(() => expect(polling.view.counts.activeBans).toBe(1))
   expect(sockets).toHaveLength(1)
   await live.client.close()
 })
