@@ -4,6 +4,7 @@ import type { DestinationStream } from 'pino'
 import type { Clock, Context } from './context'
 import type { Database } from './db/connection'
 import { migrate } from './db/migrate'
+import type { FaceMatcher } from './faces/face-matcher'
 import type { Feature } from './feature'
 import { createFeatures } from './features'
 import type { BackupSettings } from './features/backups/nightly'
@@ -29,6 +30,8 @@ export interface ServerOptions extends HttpOptions {
   /** What opens the nightly backups, for the first venue's set-up to show. */
   recoveryKey?: () => Promise<string | null>
   backups?: BackupSettings
+  /** In place of the real one, for tests and the demo. */
+  faceMatcher?: FaceMatcher
   /** Features that depend on how the server was started. */
   features?: readonly Feature[]
 }

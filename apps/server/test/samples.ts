@@ -73,6 +73,8 @@ function sampleOf(schema: Schema, name: string, target: Target): unknown {
 /** Fields that the sampler cannot work out from a route's schema, or optional ones that are worth trying. */
 const OVERRIDES: Record<string, (target: Target) => Partial<Record<'params' | 'query' | 'body', object>>> = {
   'POST /error-reports': () => ({ body: { reports: [] } }),
+  'POST /exports': ({ id }) => ({ body: { kind: 'person-pdf', personRef: `${id}/0` } }),
+  'POST /people/search': () => ({ body: { q: 'quill' } }),
   'PUT /auth/pin': () => ({ body: { pin: '402917' } }),
   'POST /sync/push': ({ id }) => ({ body: { onBehalfOf: id } }),
 }

@@ -13,7 +13,7 @@ import type {
   RouteOutput,
   Venue,
 } from '@venue-door/protocol'
-import type { redeemCodeRoute, setupRoute } from '@venue-door/protocol/routes/auth'
+import type { changePasswordRoute, redeemCodeRoute, setupRoute } from '@venue-door/protocol/routes/auth'
 import type { ErrorReport } from '@venue-door/protocol/routes/diagnostics'
 import type { PhotoSize } from '@venue-door/protocol/routes/photos'
 import type { Assessment, Calendar, Patron } from '@venue-door/rules'
@@ -146,6 +146,8 @@ export interface DoorClient {
   signIn(serverUrl: string, credentials: { email: string; password: string }): Promise<void>
   setUp(serverUrl: string, body: BodyOf<typeof setupRoute>): Promise<{ recoveryKey: string | null }>
   redeemCode(serverUrl: string, body: BodyOf<typeof redeemCodeRoute>): Promise<{ email: string }>
+  /** Ends the guard's other sessions, and keeps this one. */
+  changePassword(body: BodyOf<typeof changePasswordRoute>): Promise<void>
   /** Never drops or re-attributes unsent records. */
   signOut(): Promise<void>
   /** Needs a connection. The PIN must pass `NewPin`, and is for this phone only. */

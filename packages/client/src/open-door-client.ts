@@ -1,5 +1,5 @@
 import type { RouteInput, RouteOutput } from '@venue-door/protocol'
-import { loginRoute, redeemCodeRoute, setupRoute } from '@venue-door/protocol/routes/auth'
+import { changePasswordRoute, loginRoute, redeemCodeRoute, setupRoute } from '@venue-door/protocol/routes/auth'
 import { assessPatron } from '@venue-door/rules'
 import { Api, toServerUrl } from './api'
 import { stateReader } from './client-state'
@@ -97,6 +97,10 @@ export async function openDoorClient(ports: Ports): Promise<DoorClient> {
       // Nor can a code be used twice.
       const { email } = await signInBy(redeemCodeRoute, serverUrl, body)
       return { email }
+    },
+    async changePassword(body) {
+      const session = accounts.requireSession()
+      await accounts.admit(session.site, await session.call(changePasswordRoute, { body }))
     },
     signOut: () => accounts.signOut(),
     setPin: (pin) => accounts.setPin(pin),

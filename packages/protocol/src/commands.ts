@@ -63,15 +63,18 @@ export const BanDetails = z.object({
   endsAt: DateString.nullable().default(null),
 })
 
+export function checkBanDates(ban: { startsAt: string; endsAt: string | null }, context: z.RefinementCtx): void {
+  if (ban.endsAt !== null && ban.endsAt < ban.startsAt) {
+    context.addIssue({ code: 'custom', path: ['endsAt'], message: 'The end is before the start' })
+  }
+}
+
 export const BanData = BanDetails.extend({
   kind: BanKind,
   /** The first photo is the one shown at the door. */
   photoCount: PhotoCount.min(1, 'Add at least one photo'),
   marks,
-}).refine((ban) => ban.endsAt === null || ban.endsAt >= ban.startsAt, {
-  path: ['endsAt'],
-  message: 'The end is before the start',
-})
+}).superRefine(checkBanDates)
 
 export const InspectionData = z.object({
   visitedAt: Instant,

@@ -32,6 +32,8 @@ export const PhotoCount = z.int().min(0).max(LIMITS.photosPerRecord, `Add at mos
 
 export const Nothing = z.object({})
 export const ById = z.object({ id: Id })
+export const Paged = z.object({ cursor: z.string().max(200).optional() })
+export const CorrectionReason = requiredText(LIMITS.shortTextLength, 'Say why it is being corrected')
 
 export function pageOf<Item extends z.ZodType>(
   item: Item,

@@ -1,5 +1,6 @@
 // Routes are imported by feature, as `@venue-door/protocol/routes/<name>`.
 export * from './commands'
+export * from './descriptions'
 export * from './errors'
 export * from './fields'
 export * from './labels'

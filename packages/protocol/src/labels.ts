@@ -57,3 +57,24 @@ export const INCIDENT_LABELS: Record<IncidentKind, string> = {
   seized_id: 'Seized ID',
   police_call: 'Police call',
 }
+
+/** For edit trails. */
+export const FIELD_LABELS: Record<string, string> = {
+  at: 'Time',
+  club: 'Club',
+  denyReason: 'Reason for denial',
+  description: 'Description',
+  dob: 'Date of birth',
+  endsAt: 'Last day',
+  fullName: 'Name',
+  gender: 'Gender',
+  idExpiry: 'Expiry',
+  idNumber: 'ID number',
+  numberWorn: 'Number worn',
+  outcome: 'Outcome',
+  patronDob: 'Date of birth',
+  patronName: 'Name',
+  reasonCategory: 'Reason',
+  startsAt: 'First day',
+  state: 'State',
+}

@@ -74,6 +74,8 @@ export const Guard = z.object({
   onDuty: z.boolean(),
   lastShiftEventAt: instant.nullable(),
   lastMatchScore: z.int().nullable(),
+  /** Set while the guard waits for a supervisor to confirm a clock-on or clock-off. */
+  askedSupervisorAt: instant.nullable(),
 })
 
 export const ShiftEvent = z.object({
@@ -88,7 +90,8 @@ export const ShiftEvent = z.object({
   note: z.string().nullable(),
   confirmedBy: id.nullable(),
   headTurnSeen: z.boolean(),
-  numberWorn: z.string(),
+  /** As they were at the time, so that a renewed licence does not rewrite the register. */
+  ...Guard.pick({ licenceNo: true, licenceExpiry: true, securityFirm: true, numberWorn: true }).shape,
   correctedAt: instant.nullable(),
 })
 

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, utcDate, utcMidnightMs } from './dates'
+import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, utcDate, utcMidnightMs } from './dates'
 
 /** A zone's UTC offsets as plain data, so that no verdict depends on a phone's time-zone tables. */
 export interface Calendar {
@@ -77,4 +77,9 @@ export function instantAt(calendar: Calendar, date: string, time: string): strin
 
 export function nightStart(calendar: Calendar, night: string): string {
   return instantAt(calendar, night, '06:00')
+}
+
+/** From the start of one night until the end of another. */
+export function nightsPeriod(calendar: Calendar, first: string, last: string): { fromAt: string; toAt: string } {
+  return { fromAt: nightStart(calendar, first), toAt: nightStart(calendar, addDays(last, 1)) }
 }

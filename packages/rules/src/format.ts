@@ -25,3 +25,17 @@ export function formatNight(night: string): string {
 export function formatInstant(calendar: Calendar, instant: string): string {
   return `${formatShortDate(localDate(calendar, instant))}, ${localTime(calendar, instant)}`
 }
+
+/** `HH:MM` from a time as people type it: `22:14`, `2214`, `9.30`, `10:14 pm`, `1am`. */
+export function parseTypedTime(typed: string): string | null {
+  const [, hours, minutes, half] = /^(\d{1,2})(?:[:.\s]?([0-5]\d))?\s*(?:([ap])\.?m?\.?)?$/i.exec(typed.trim()) ?? []
+  const hour = Number(hours)
+  if (!hours || (half ? hour < 1 || hour > 12 : hour > 23 || !minutes)) return null
+  const fullHour = half ? (hour % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : hour
+  return `${String(fullHour).padStart(2, '0')}:${minutes ?? '00'}`
+}
+
+/** `1 photo`, `2 photos` */
+export function counted(count: number, one: string, many = `${one}s`): string {
+  return `${count} ${count === 1 ? one : many}`
+}

@@ -22,3 +22,34 @@ export function stepOccupancy(inside: number, change: OccupancyChange): number {
 export function foldOccupancy(events: readonly (Happening & OccupancyChange)[]): number {
   return [...events].sort(inOrderOfHappening).reduce(stepOccupancy, 0)
 }
+
+export interface Slot {
+  startsAt: string
+  arrivals: number
+  peak: number
+  /** At the slot's end. */
+  inside: number
+}
+
+/** One night's events, in any order, in equal slots of time. An event outside the period falls in its nearest slot. */
+export function occupancyBySlot(
+  events: readonly (Happening & OccupancyChange)[],
+  { fromAt, toAt }: { fromAt: string; toAt: string },
+  slotMs: number,
+): Slot[] {
+  const waiting = [...events].sort(inOrderOfHappening).reverse()
+  const slots: Slot[] = []
+  let inside = 0
+  for (let startMs = Date.parse(fromAt); startMs < Date.parse(toAt); startMs += slotMs) {
+    const endMs = startMs + slotMs < Date.parse(toAt) ? startMs + slotMs : Infinity
+    let [arrivals, peak] = [0, inside]
+    for (let event = waiting.at(-1); event && Date.parse(event.at) < endMs; event = waiting.at(-1)) {
+      waiting.pop()
+      inside = stepOccupancy(inside, event)
+      peak = Math.max(peak, inside)
+      if (event.delta > 0) arrivals++
+    }
+    slots.push({ startsAt: new Date(startMs).toISOString(), arrivals, peak, inside })
+  }
+  return slots
+}

@@ -1,31 +1,32 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
-import { DarkTheme, NavigationContainer } from '@react-navigation/native'
+import { DarkTheme, NavigationContainer, type RouteProp } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import type { LucideIcon } from 'lucide-react-native'
 import Ban from 'lucide-react-native/icons/ban'
 import Gauge from 'lucide-react-native/icons/gauge'
 import List from 'lucide-react-native/icons/list'
 import ScanLine from 'lucide-react-native/icons/scan-line'
 import Settings from 'lucide-react-native/icons/settings'
-import { type ReactNode, useEffect } from 'react'
-import { useWindowDimensions } from 'react-native'
+import { type ComponentType, type ReactNode, useEffect, useState } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { BanFormScreen } from '../features/bans/ban-form-screen'
-import { BanScreen } from '../features/bans/ban-screen'
 import { BansScreen } from '../features/bans/bans-screen'
 import { CheckPatronScreen } from '../features/check-patron/check-patron-screen'
-import { CounterEventsScreen } from '../features/dashboard/counter-events-screen'
 import { DashboardScreen } from '../features/dashboard/dashboard-screen'
+import { useAnnouncements } from '../features/dashboard/use-announcements'
 import { EntryLogScreen } from '../features/entry-log/entry-log-screen'
-import { EntryScreen } from '../features/entry-log/entry-screen'
-import { NeedsAttentionScreen } from '../features/needs-attention/needs-attention-screen'
 import { SettingsScreen } from '../features/settings/settings-screen'
 import { idReader } from '../platform/id-reading'
-import { colors, fonts } from '../ui/theme'
-import type { Routes } from './routes'
+import { useClient } from '../session/client'
+import { colors, fonts, useIsDesk } from '../ui/theme'
+import { Panes, PlacedScreen } from './panes'
+import type { Tabs } from './routes'
+import type { Place } from './screens'
 
-const Tab = createBottomTabNavigator<Routes>()
-const Stack = createNativeStackNavigator<Routes>()
+type StackRoutes = { Tabs: undefined; Screen: Place }
+
+const Tab = createBottomTabNavigator()
+const Stack = createNativeStackNavigator<StackRoutes>()
 const THEME = {
   ...DarkTheme,
   colors: {
@@ -36,14 +37,41 @@ const THEME = {
     border: colors.rule,
   },
 }
-const DESK_WIDTH = 900
+const QUERY_DEFAULTS = {
+  queries: { retry: false, networkMode: 'always', gcTime: 0, refetchOnWindowFocus: false },
+} as const
 
-function tab(Icon: LucideIcon, tabBarLabel: string): BottomTabNavigationOptions {
-  return { tabBarLabel, tabBarIcon: ({ color }) => <Icon color={color} size={24} /> }
+function tab(
+  name: keyof Tabs,
+  Component: ComponentType<object>,
+  Icon: LucideIcon,
+  tabBarLabel: string = name,
+): ReactNode {
+  const options: BottomTabNavigationOptions = {
+    tabBarLabel,
+    tabBarIcon: ({ color }) => <Icon color={color} size={24} />,
+  }
+  return (
+    <Tab.Screen key={name} name={name} options={options}>
+      {({ route }) => (
+        <Panes isTab>
+          <Component {...route.params} />
+        </Panes>
+      )}
+    </Tab.Screen>
+  )
 }
 
-function Tabs(): ReactNode {
-  const isDesk = useWindowDimensions().width >= DESK_WIDTH
+const TABS = [
+  tab('Dashboard', DashboardScreen, Gauge),
+  tab('Entry Log', EntryLogScreen, List),
+  tab('Check Patron', CheckPatronScreen, ScanLine, 'Check'),
+  tab('Bans', BansScreen, Ban),
+  tab('Settings', SettingsScreen, Settings),
+]
+
+function TabsScreen(): ReactNode {
+  const isDesk = useIsDesk()
   const { bottom } = useSafeAreaInsets()
   const options: BottomTabNavigationOptions = {
     headerShown: false,
@@ -52,31 +80,42 @@ function Tabs(): ReactNode {
     tabBarActiveBackgroundColor: colors.sign,
     tabBarInactiveTintColor: colors.quiet,
     tabBarLabelStyle: { fontFamily: fonts.bold, fontSize: isDesk ? 16 : 11 },
-    tabBarStyle: isDesk ? { minWidth: 220 } : { height: 56 + bottom },
+    tabBarStyle: isDesk ? { minWidth: 200 } : { height: 56 + bottom },
   }
+  return <Tab.Navigator screenOptions={options}>{TABS}</Tab.Navigator>
+}
+
+function StackScreen({ route }: { route: RouteProp<StackRoutes, 'Screen'> }): ReactNode {
   return (
-    <Tab.Navigator screenOptions={options}>
-      <Tab.Screen name="Dashboard" component={DashboardScreen} options={tab(Gauge, 'Dashboard')} />
-      <Tab.Screen name="Entry Log" component={EntryLogScreen} options={tab(List, 'Entry Log')} />
-      <Tab.Screen name="Check Patron" component={CheckPatronScreen} options={tab(ScanLine, 'Check')} />
-      <Tab.Screen name="Bans" component={BansScreen} initialParams={{ segment: 'Active' }} options={tab(Ban, 'Bans')} />
-      <Tab.Screen name="Settings" component={SettingsScreen} options={tab(Settings, 'Settings')} />
-    </Tab.Navigator>
+    <Panes>
+      <PlacedScreen {...route.params} />
+    </Panes>
   )
 }
 
-export function Navigation(): ReactNode {
+export function Navigation({ skipsAttendance }: { skipsAttendance: boolean }): ReactNode {
+  const client = useClient()
+  // It goes with this guard's screens, so nothing that they loaded reaches the next guard.
+  const [queries] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }))
+  const [routes] = useState(() => {
+    const { session } = client.getState()
+    const needsToClockOn = session.status === 'signed-in' && !session.guard.onDuty && !skipsAttendance
+    return [
+      { name: 'Tabs' },
+      ...(needsToClockOn ? [{ name: 'Screen', params: { name: 'Attendance', params: {} } }] : []),
+    ]
+  })
   useEffect(() => idReader.warmUp(), [])
+  useAnnouncements()
   return (
-    <NavigationContainer theme={THEME}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Entry" component={EntryScreen} />
-        <Stack.Screen name="Ban" component={BanScreen} />
-        <Stack.Screen name="New ban" component={BanFormScreen} />
-        <Stack.Screen name="Inside now" component={CounterEventsScreen} />
-        <Stack.Screen name="Needs attention" component={NeedsAttentionScreen} />
-      </Stack.Navigator>
-    </NavigationContainer>
+    <QueryClientProvider client={queries}>
+      <NavigationContainer theme={THEME} initialState={{ routes }} documentTitle={{ enabled: false }}>
+        {/* A swipe back cannot be held while a form asks whether to discard what was typed. */}
+        <Stack.Navigator screenOptions={{ headerShown: false, gestureEnabled: false }}>
+          <Stack.Screen name="Tabs" component={TabsScreen} />
+          <Stack.Screen name="Screen" component={StackScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </QueryClientProvider>
   )
 }

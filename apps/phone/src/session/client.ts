@@ -1,7 +1,10 @@
 import type { ClientState, DoorClient, VenueView } from '@venue-door/client'
-import { createContext, useContext, useRef, useSyncExternalStore } from 'react'
+import type { Guard } from '@venue-door/protocol'
+import { createContext, useCallback, useContext, useRef, useSyncExternalStore } from 'react'
 
 export const ClientContext = createContext<DoorClient | null>(null)
+/** False for a screen that is mounted but out of sight. It stops following the store, and so never slows the door. */
+export const ShownContext = createContext(true)
 
 export function useClient(): DoorClient {
   return useContext(ClientContext) as DoorClient
@@ -10,18 +13,32 @@ export function useClient(): DoorClient {
 /** `select` must return a part of the state, or a plain value. */
 export function useClientState<T>(select: (state: ClientState) => T): T {
   const client = useClient()
-  return useSyncExternalStore(
-    (listener) => client.subscribe(listener),
-    () => select(client.getState()),
+  const isShown = useContext(ShownContext)
+  const subscribe = useCallback(
+    (listener: () => void) => (isShown ? client.subscribe(listener) : () => undefined),
+    [client, isShown],
   )
+  return useSyncExternalStore(subscribe, () => select(client.getState()))
 }
 
-/** For signed-in screens. At sign-out it keeps the last view for the instant before they unmount. */
+/** For signed-in screens. At sign-out it keeps the last value for the instant before they unmount. */
+function useSignedIn<T>(select: (state: ClientState) => T | null): T {
+  const value = useClientState(select)
+  const last = useRef(value)
+  last.current = value ?? last.current
+  return last.current as T
+}
+
 export function useView(): VenueView {
-  const view = useClientState((state) => state.view)
-  const last = useRef(view)
-  last.current = view ?? last.current
-  return last.current as VenueView
+  return useSignedIn(({ view }) => view)
+}
+
+export function useMe(): Guard {
+  return useSignedIn(({ session }) => (session.status === 'signed-in' ? session.guard : null))
+}
+
+export function useIsSupervisor(): boolean {
+  return useMe().role === 'supervisor'
 }
 
 export function useIsReadOnly(): boolean {

@@ -1,5 +1,9 @@
 import { useRef, useState } from 'react'
 
+export function messageOf(failure: unknown): string {
+  return failure instanceof Error ? failure.message : 'That did not work. Try again.'
+}
+
 export interface Action {
   /** Ignored while another is running, so a double tap acts once. */
   run(work: () => Promise<unknown>): Promise<void>
@@ -19,7 +23,7 @@ export function useAction(): Action {
     try {
       await work()
     } catch (failure) {
-      setError(failure instanceof Error ? failure.message : 'That did not work. Try again.')
+      setError(messageOf(failure))
     }
     isRunning.current = false
     setIsBusy(false)

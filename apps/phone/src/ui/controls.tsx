@@ -12,6 +12,8 @@ interface ButtonProps {
   icon?: LucideIcon
   hidesLabel?: boolean
   isDoorSize?: boolean
+  /** Makes it one of a set of choices. */
+  choice?: { role: 'radio' | 'checkbox'; isChosen: boolean }
   disabled?: boolean
   style?: ViewStyle
 }
@@ -23,10 +25,11 @@ export function Button({
   icon: Icon,
   hidesLabel,
   isDoorSize,
+  choice,
   disabled,
   style,
 }: ButtonProps): ReactNode {
-  const { ground, ink } = tones[tone]
+  const { ground, ink } = tones[choice?.isChosen ? 'sign' : tone]
   const side = isDoorSize ? 64 : 48
   const shape: ViewStyle = {
     minHeight: side,
@@ -39,7 +42,8 @@ export function Button({
   }
   return (
     <Pressable
-      role="button"
+      role={choice?.role ?? 'button'}
+      aria-checked={choice?.isChosen}
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
@@ -88,7 +92,13 @@ export function Row({ lead, title, detail, end, onPress }: RowProps): ReactNode 
   )
 }
 
-export function Banner({ tone = 'plain', children }: { tone?: Tone; children: string | null | false }): ReactNode {
+export function Banner({
+  tone = 'plain',
+  children,
+}: {
+  tone?: Tone
+  children: string | null | false | undefined
+}): ReactNode {
   if (!children) return null
   return (
     <Text
@@ -97,6 +107,42 @@ export function Banner({ tone = 'plain', children }: { tone?: Tone; children: st
       style={{ backgroundColor: tones[tone].ground, paddingHorizontal: 12, paddingVertical: 6 }}
     >
       {children}
+    </Text>
+  )
+}
+
+interface ChoicesProps<Value extends string> {
+  label: string
+  choices: Partial<Record<Value, string>>
+  /** A list lets several be chosen. */
+  chosen: Value | readonly Value[] | undefined
+  onChoose: (value: NoInfer<Value>) => void
+}
+
+export function Choices<Value extends string>({ label, choices, chosen, onChoose }: ChoicesProps<Value>): ReactNode {
+  const isMultiple = Array.isArray(chosen)
+  return (
+    <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={[layout.wrap, { gap: 4 }]}>
+      {(Object.entries(choices) as [Value, string][]).map(([value, words]) => (
+        <Button
+          key={value}
+          label={words}
+          choice={{
+            role: isMultiple ? 'checkbox' : 'radio',
+            isChosen: isMultiple ? chosen.includes(value) : value === chosen,
+          }}
+          style={{ flexGrow: 1, maxWidth: '100%', paddingHorizontal: 6 }}
+          onPress={() => onChoose(value)}
+        />
+      ))}
+    </View>
+  )
+}
+
+export function Section({ title }: { title: string }): ReactNode {
+  return (
+    <Text role="heading" aria-level={2} kind="strong" color={colors.sign} style={{ paddingTop: 8 }}>
+      {title}
     </Text>
   )
 }

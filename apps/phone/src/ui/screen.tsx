@@ -1,51 +1,62 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
-import { type ReactNode, useEffect, useState } from 'react'
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
+import { type ReactNode, useContext } from 'react'
+import { FlatList, type FlatListProps, KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
-import { Button } from './controls'
+import { GoContext } from '../navigation/routes'
+import type { Loading, RemoteList } from '../session/use-remote'
+import { Banner, Button } from './controls'
 import { Text } from './text'
 import { colors, layout } from './theme'
 
-export function Screen({
-  title,
-  onBack,
-  children,
-}: {
+interface ScreenProps {
   title?: string
-  onBack?(): void
+  /** In place of going back a screen; `null` for no way back. */
+  onBack?: (() => void) | null
+  /** Buttons that stay at the bottom. */
+  actions?: ReactNode
   children: ReactNode
-}): ReactNode {
+}
+
+export function Screen({ title, onBack, actions, children }: ScreenProps): ReactNode {
+  const go = useContext(GoContext)
+  const back = onBack === undefined ? go?.back : onBack
+  const isTab = go?.back === null
+  const band = { backgroundColor: colors.sign, minHeight: 56, gap: 0, paddingLeft: back ? 0 : 12, paddingRight: 12 }
   return (
     <SafeAreaView
-      edges={onBack ? undefined : ['top', 'left', 'right']}
+      edges={isTab ? ['top', 'left', 'right'] : undefined}
       style={[layout.fill, { backgroundColor: colors.ground }]}
     >
       {title && (
-        <View
-          style={[
-            layout.row,
-            { backgroundColor: colors.sign, minHeight: 56, gap: 0, paddingHorizontal: onBack ? 0 : 12 },
-          ]}
-        >
-          {onBack && <Button label="Back" icon={ArrowLeft} hidesLabel tone="sign" onPress={onBack} />}
-          <Text role="heading" kind="title" color={colors.ground} numberOfLines={1}>
+        <View style={[layout.row, band]}>
+          {back && <Button label="Back" icon={ArrowLeft} hidesLabel tone="sign" onPress={back} />}
+          <Text role="heading" kind="title" color={colors.ground} numberOfLines={2} style={layout.fill}>
             {title}
           </Text>
         </View>
       )}
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, layout.column]}>
-        {children}
+        <View style={layout.fill}>{children}</View>
+        {actions && <View style={[layout.wrap, { padding: 12 }]}>{actions}</View>}
       </KeyboardAvoidingView>
     </SafeAreaView>
   )
 }
 
+/** For a button among a screen's `actions`. */
+export const SHARE_ROW = { flexGrow: 1, maxWidth: '100%' } as const
+
 export function Scroll({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.stack}>
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={layout.stack}>
       {children}
     </ScrollView>
   )
+}
+
+/** Ruled rows that run from edge to edge of a `Scroll`. */
+export function Rows({ children }: { children: ReactNode }): ReactNode {
+  return <View style={{ marginHorizontal: -12 }}>{children}</View>
 }
 
 export function Empty({ children }: { children: string }): ReactNode {
@@ -56,54 +67,42 @@ export function Empty({ children }: { children: string }): ReactNode {
   )
 }
 
-const DOUBLE_TAP_MS = 400
-
-/** Takes no taps at first: they would be the second half of a double tap meant for what was there before. */
-export function AfterDoubleTap({ children }: { children: ReactNode }): ReactNode {
-  const [isArmed, setIsArmed] = useState(false)
-  useEffect(() => {
-    const timer = setTimeout(() => setIsArmed(true), DOUBLE_TAP_MS)
-    return () => clearTimeout(timer)
-  }, [])
+export function LoadStatus({ of: { isLoading, error, reload } }: { of: Loading }): ReactNode {
+  if (isLoading) return <Empty>Loading…</Empty>
+  if (!error) return null
   return (
-    <View>
-      <View style={layout.stack}>{children}</View>
-      {!isArmed && <View style={{ position: 'absolute', inset: 0 }} />}
+    <View style={layout.stack}>
+      <Banner tone="caution">{error}</Banner>
+      <Button label="Try again" onPress={reload} />
     </View>
   )
 }
 
-export function Dialog({
-  title,
-  onClose,
-  children,
-}: {
-  title: string
-  onClose(): void
-  children: ReactNode
-}): ReactNode {
+interface ListProps<Item>
+  extends Pick<FlatListProps<Item>, 'ListHeaderComponent' | 'ListFooterComponent' | 'numColumns'> {
+  /** The phone's own rows, or a list that loads from the server. */
+  of: readonly Item[] | RemoteList<Item>
+  whenEmpty: string
+  keyOf?(item: Item): string
+  children(item: Item): ReactNode
+}
+
+export function List<Item>({ of, whenEmpty, keyOf, children, ...list }: ListProps<Item>): ReactNode {
+  const remote = 'items' in of ? of : null
   return (
-    <Modal transparent onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[layout.fill, { backgroundColor: colors.scrim, justifyContent: 'center' }]}
-      >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={[
-            layout.column,
-            { flexGrow: 0, backgroundColor: colors.ground, borderWidth: 1, borderColor: colors.rule },
-          ]}
-        >
-          <AfterDoubleTap>
-            <Text role="heading" kind="title">
-              {title}
-            </Text>
-            {children}
-            <Button label="Go back" isDoorSize onPress={onClose} />
-          </AfterDoubleTap>
-        </ScrollView>
-      </KeyboardAvoidingView>
-    </Modal>
+    <>
+      {remote && <LoadStatus of={remote} />}
+      <FlatList
+        {...list}
+        tabIndex={0}
+        data={'items' in of ? of.items : of}
+        keyExtractor={keyOf}
+        windowSize={5}
+        onEndReached={remote?.loadMore}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={remote?.isLoading || remote?.error ? null : <Empty>{whenEmpty}</Empty>}
+        renderItem={({ item }) => <>{children(item)}</>}
+      />
+    </>
   )
 }

@@ -7,8 +7,9 @@ import QRCode from 'qrcode'
 import { makeRecoveryKey } from '../backup/encryption'
 import { writeFileAtomically } from '../data-folder/atomic-write'
 import { pathIn } from '../data-folder/layout'
-import { DEMO_GUARD, DEMO_SUPERVISOR, prepareDemo } from '../demo'
+import { DEMO_GUARD, DEMO_MATCH_SCORE, DEMO_SUPERVISOR, prepareDemo } from '../demo'
 import { SAMPLES_PATH, samplesPage } from '../demo/samples-page'
+import { fixedScoreMatcher } from '../faces/fixed-score-matcher'
 import { createSetupToken, needsSetup } from '../features/accounts/setup'
 import { type Authority, issueServerCertificate, type KeyPair } from '../lan/authority'
 import { isLostAddress, pinnedAuthority } from '../lan/pinned-name'
@@ -93,7 +94,7 @@ async function start(options: ServeOptions, stops: (() => unknown)[]): Promise<s
     trustProxy,
     webDir,
     logLevel,
-    features: demo ? [samplesPage] : [],
+    ...(demo && { features: [samplesPage], faceMatcher: fixedScoreMatcher(DEMO_MATCH_SCORE) }),
     recoveryKey: () => makeRecoveryKey(dataDir),
     backups: { folder: options.backups && resolve(options.backups), keep: options.keepBackups },
   })

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises'
 import { Refusal } from '@venue-door/protocol'
 import { type SelectQueryBuilder, sql } from 'kysely'
 import { z } from 'zod'
@@ -38,4 +39,21 @@ export async function readPage<Schema, Table extends keyof Schema, Row>(
   const items: Row[] = rows.slice(0, size)
   const last = items.at(-1)
   return { items, next: last && rows.length > size ? encodeOpaque(by.map((column) => last[column])) : null }
+}
+
+const ROWS_PER_BATCH = 500
+
+/** Every row, oldest first, in short queries: a long export holds no connection, and the door's writes run between. */
+export async function* readBatches<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  by: PageRequest<Row>['by'],
+): AsyncGenerator<Row[]> {
+  let cursor: string | undefined
+  do {
+    const page = await readPage(query, { by, cursor, order: 'asc', size: ROWS_PER_BATCH })
+    yield page.items
+    // The embedded database answers without ever leaving this turn of the event loop.
+    await nextTurn()
+    cursor = page.next ?? undefined
+  } while (cursor)
 }

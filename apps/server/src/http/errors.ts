@@ -1,11 +1,7 @@
-import { ERROR_STATUS, type ErrorBody, Refusal } from '@venue-door/protocol'
+import { describeBytes, ERROR_STATUS, type ErrorBody, Refusal } from '@venue-door/protocol'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod'
 import { isOutOfSpace } from '../db/errors'
-
-function describeSize(bytes: number): string {
-  return bytes >= 2 ** 20 ? `${Number((bytes / 2 ** 20).toFixed(1))} MB` : `${Math.floor(bytes / 2 ** 10)} KB`
-}
 
 function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error
@@ -17,7 +13,7 @@ function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (isOutOfSpace(error)) return new Refusal('out_of_space', 'The server is out of disk space')
   const { statusCode = 500 } = error as FastifyError
   if (statusCode === 413) {
-    return new Refusal('too_large', `That is over the limit of ${describeSize(request.routeOptions.bodyLimit)}`)
+    return new Refusal('too_large', `That is over the limit of ${describeBytes(request.routeOptions.bodyLimit)}`)
   }
   if (statusCode === 415 || String((error as FastifyError).code).includes('JSON_BODY')) {
     return new Refusal('invalid', 'The body must be valid JSON, sent as application/json')

@@ -78,3 +78,12 @@ export const redeemCodeRoute = defineRoute({
   body: z.object({ code: requiredText(64, 'Enter your code'), password: NewPassword, deviceId: DeviceId }),
   response: Session.extend({ email: z.string() }),
 })
+
+export const changePasswordRoute = defineRoute({
+  method: 'POST',
+  path: '/auth/password',
+  summary: "Change the caller's password, which ends their other sessions",
+  access: 'guard',
+  body: z.object({ currentPassword: z.string().max(LIMITS.maxPasswordLength), password: NewPassword }),
+  response: Session,
+})

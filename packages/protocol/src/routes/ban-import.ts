@@ -90,3 +90,13 @@ export const undoImportRoute = defineRoute({
   params: ById,
   response: z.object({ removedCount: z.int() }),
 })
+
+export const banImportsRoute = defineRoute({
+  method: 'GET',
+  path: '/ban-imports',
+  summary: 'Imports that can be undone, newest first',
+  access: 'supervisor',
+  response: z.object({
+    items: z.array(z.object({ id: z.string(), guardId: z.string(), at: z.string(), banCount: z.int() })),
+  }),
+})

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { ERROR_STATUS, type ErrorCode } from '../errors'
-import { Instant } from '../fields'
+import { Instant, Paged, pageOf } from '../fields'
 import { defineRoute } from '../route'
 
 export const ERROR_NAMES = [
@@ -35,4 +35,13 @@ export const reportErrorsRoute = defineRoute({
   maxPerMinute: 60,
   body: z.object({ reports: z.array(ErrorReport).max(50) }),
   response: z.object({ received: z.int() }),
+})
+
+export const errorReportsRoute = defineRoute({
+  method: 'GET',
+  path: '/error-reports',
+  summary: "The last 30 days' error reports, newest first",
+  access: 'supervisor',
+  query: Paged,
+  response: pageOf(ErrorReport.extend({ id: z.string(), deviceId: z.string() })),
 })

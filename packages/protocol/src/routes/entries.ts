@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import { ById, DateString, pageOf, text } from '../fields'
+import { ById, CorrectionReason, DateString, Paged, pageOf, text } from '../fields'
 import { LIMITS } from '../limits'
-import { Correction, PatronEntry } from '../records'
+import { Correction, Gender, Outcome, PatronEntry } from '../records'
 import { defineRoute } from '../route'
 
 export const entriesRoute = defineRoute({
@@ -9,11 +9,7 @@ export const entriesRoute = defineRoute({
   path: '/entries',
   summary: "A trading night's entries, newest first. Guards read the last seven nights",
   access: 'guard',
-  query: z.object({
-    night: DateString.optional(),
-    q: text(LIMITS.nameLength).optional(),
-    cursor: z.string().max(200).optional(),
-  }),
+  query: Paged.extend({ night: DateString.optional(), q: text(LIMITS.nameLength).optional() }),
   response: pageOf(PatronEntry),
 })
 
@@ -24,4 +20,23 @@ export const entryRoute = defineRoute({
   access: 'guard',
   params: ById,
   response: PatronEntry.extend({ corrections: z.array(Correction) }),
+})
+
+export const correctEntryRoute = defineRoute({
+  method: 'POST',
+  path: '/entries/:id/correction',
+  summary: "Correct an entry. A changed outcome changes that night's occupancy too",
+  access: 'supervisor',
+  params: ById,
+  body: z.object({
+    fullName: text(LIMITS.nameLength).optional(),
+    dob: DateString.nullable().optional(),
+    gender: Gender.optional(),
+    idNumber: text(LIMITS.idNumberLength).optional(),
+    idExpiry: DateString.nullable().optional(),
+    outcome: Outcome.optional(),
+    denyReason: text(LIMITS.shortTextLength).nullable().optional(),
+    reason: CorrectionReason,
+  }),
+  response: PatronEntry,
 })

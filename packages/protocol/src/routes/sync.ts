@@ -21,6 +21,9 @@ export type CollectionName = keyof typeof COLLECTIONS
 export type RecordOf<Name extends CollectionName> = z.infer<(typeof COLLECTIONS)[Name]>
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[]
 
+/** How long inspections and incidents stay on phones. */
+export const REPORT_NIGHTS = 90
+
 const Opaque = z.string().max(1_000)
 
 export const PushResult = z.object({

@@ -36,3 +36,26 @@ export const venueRoute = defineRoute({
   access: 'guard',
   response: Venue,
 })
+
+export const changeSettingsRoute = defineRoute({
+  method: 'PUT',
+  path: '/venue',
+  summary: "Replace the venue's settings. Every one is needed, so that a default never shortens retention",
+  access: 'supervisor',
+  body: VenueSettings.extend({
+    minAge: VenueSettings.shape.minAge.unwrap(),
+    photoRetentionDays: VenueSettings.shape.photoRetentionDays.unwrap(),
+    detailsRetentionDays: VenueSettings.shape.detailsRetentionDays.unwrap(),
+    requireHeadTurn: z.boolean(),
+  }),
+  response: Venue,
+})
+
+export const previewRetentionRoute = defineRoute({
+  method: 'POST',
+  path: '/venue/retention-preview',
+  summary: 'How many photos would go, and how many entries would lose their details, with these periods',
+  access: 'supervisor',
+  body: VenueSettings.pick({ photoRetentionDays: true, detailsRetentionDays: true }),
+  response: z.object({ photoCount: z.int(), entryCount: z.int() }),
+})

@@ -1,69 +1,62 @@
-import type { RouteProp } from '@react-navigation/native'
-import { REASON_LABELS } from '@venue-door/protocol'
-import { type BanDecision, decideBanRoute } from '@venue-door/protocol/routes/bans'
-import { formatDate } from '@venue-door/rules'
-import { type ReactNode, useState } from 'react'
-import { View } from 'react-native'
-import { type Routes, useGo } from '../../navigation/routes'
-import { guardName, useClient, useClientState, useView } from '../../session/client'
-import { useAction } from '../../session/use-action'
-import { Banner, Button } from '../../ui/controls'
-import { Facts } from '../../ui/facts'
-import { Field } from '../../ui/fields'
-import { StoredPhoto } from '../../ui/photo'
-import { Empty, Screen, Scroll } from '../../ui/screen'
-import { layout } from '../../ui/theme'
+import { type BanRecord, REASON_LABELS } from '@venue-door/protocol'
+import { banRoute } from '@venue-door/protocol/routes/bans'
+import { formatDate, formatInstant } from '@venue-door/rules'
+import type { ReactNode } from 'react'
+import type { Routes } from '../../navigation/routes'
+import { guardName, useIsSupervisor, useView } from '../../session/client'
+import { DeleteOwnButton } from '../../session/delete-own-button'
+import { useRemote } from '../../session/use-remote'
+import { Section } from '../../ui/controls'
+import { describeMarks, Facts, Signed, Trail } from '../../ui/facts'
+import { Gallery, numbered } from '../../ui/gallery'
+import { LoadStatus, Screen, Scroll } from '../../ui/screen'
+import { Decisions } from './decisions'
 
-export function BanScreen({ route: { params } }: { route: RouteProp<Routes, 'Ban'> }): ReactNode {
-  const client = useClient()
-  const go = useGo()
+export const describeStatus = ({ status, kind }: BanRecord): string =>
+  `${status[0]?.toUpperCase()}${status.slice(1)} ${kind}`
+
+export function BanScreen({ id }: Routes['Ban']): ReactNode {
   const view = useView()
-  const isSupervisor = useClientState(
-    ({ session }) => session.status === 'signed-in' && session.guard.role === 'supervisor',
-  )
-  const [note, setNote] = useState('')
-  const { run, error } = useAction()
-  const ban = view.bans.find(({ id }) => id === params.id)
-  const decide = (decision: BanDecision): Promise<void> =>
-    run(() => client.call(decideBanRoute, { params, body: { decision, note } }).then(go.goBack))
-  if (!ban)
+  const isSupervisor = useIsSupervisor()
+  const live = view.bans.find((ban) => ban.id === id)
+  const remote = useRemote(banRoute, { params: { id } }, { enabled: !view.unsentIds.has(id) })
+  const ban = live ?? remote.data
+  if (!ban) {
     return (
-      <Screen title="Ban" onBack={go.goBack}>
-        <Empty>This has been rejected or lifted, or has ended</Empty>
+      <Screen title="Ban">
+        <LoadStatus of={remote} />
       </Screen>
     )
+  }
+  const by = (guardId: string, at: string): string => `${guardName(view, guardId)}, ${formatInstant(view.calendar, at)}`
   const facts = {
-    Status: `${ban.status} ${ban.kind}`,
+    Status: describeStatus(ban) + (view.unsentIds.has(id) ? ', not sent yet' : ''),
     Born: ban.patronDob && formatDate(ban.patronDob),
     'ID number': ban.idNumber,
     Reason: REASON_LABELS[ban.reasonCategory],
     Description: ban.description,
     Club: [ban.club, ban.state].filter(Boolean).join(', '),
+    From: formatDate(ban.startsAt),
     Until: ban.endsAt ? formatDate(ban.endsAt) : 'No end',
-    'Raised by': guardName(view, ban.raisedBy),
+    [ban.importId ? 'Imported by' : 'Raised by']: by(ban.raisedBy, ban.createdAt),
+    'Decided by': ban.decidedBy && ban.decidedAt && by(ban.decidedBy, ban.decidedAt),
+    Decision: ban.decisionNote,
+    Notes: describeMarks(ban.marks),
   }
   return (
-    <Screen title={ban.patronName} onBack={go.goBack}>
+    <Screen title={ban.patronName} actions={live && isSupervisor && <Decisions ban={live} />}>
       <Scroll>
-        {ban.evidencePaths.map((path) => (
-          <StoredPhoto key={path} path={path} size="full" label="Evidence" style={{ height: 200 }} />
-        ))}
+        <Gallery photos={numbered(ban.evidencePaths)} pendingPaths={ban.pendingPhotoPaths} />
         <Facts facts={facts} />
-        {isSupervisor && <Field label="Note" value={note} onChangeText={setNote} />}
+        {ban.clearances.length > 0 && <Section title="Not this person" />}
+        {ban.clearances.map(({ fullName, dob, idNumber, clearedBy, at }) => (
+          <Signed key={at} guardId={clearedBy} at={at}>{`${fullName}, born ${formatDate(dob)}, ID ${idNumber}`}</Signed>
+        ))}
+        <Trail corrections={remote.data?.corrections} />
+        {live?.kind === 'warning' && (
+          <DeleteOwnButton kind="warning" recordId={id} authorId={ban.raisedBy} createdAt={ban.createdAt} />
+        )}
       </Scroll>
-      <Banner tone="stop">{error}</Banner>
-      {isSupervisor && (
-        <View style={[layout.row, layout.stack]}>
-          {ban.status === 'pending' ? (
-            <>
-              <Button label="Reject" style={layout.fill} onPress={() => decide('reject')} />
-              <Button label="Approve" tone="sign" style={layout.fill} onPress={() => decide('approve')} />
-            </>
-          ) : (
-            <Button label={`Lift ${ban.kind}`} style={layout.fill} onPress={() => decide('lift')} />
-          )}
-        </View>
-      )}
     </Screen>
   )
 }

@@ -1,16 +1,16 @@
-import { useIsFocused } from '@react-navigation/native'
 import { readCode } from '@venue-door/id-reader'
 import { localDate } from '@venue-door/rules'
 import { useMachine } from '@xstate/react'
 import X from 'lucide-react-native/icons/x'
-import { type ReactNode, useRef, useState } from 'react'
+import { type ReactNode, useContext, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { CameraHandle } from '../../platform/camera/types'
 import { pickPhoto } from '../../platform/photo-picker'
-import { useClient, useIsReadOnly, useView } from '../../session/client'
+import { ShownContext, useClient, useIsReadOnly, useView } from '../../session/client'
 import { useAction } from '../../session/use-action'
 import { Banner, Button } from '../../ui/controls'
-import { AfterDoubleTap, Empty, Screen } from '../../ui/screen'
+import { AfterDoubleTap } from '../../ui/dialog'
+import { Empty, Screen } from '../../ui/screen'
 import { Text } from '../../ui/text'
 import { colors, layout } from '../../ui/theme'
 import { Counter } from '../dashboard/counter'
@@ -19,6 +19,7 @@ import { saveCheck } from './check'
 import { DenyButton } from './deny-button'
 import { DetailsForm } from './details-form'
 import { checkMachine } from './machine'
+import { StorageWarning } from './storage-warning'
 import { VerificationCard } from './verification-card'
 import { Viewfinder } from './viewfinder'
 
@@ -36,7 +37,7 @@ export function CheckPatronScreen(): ReactNode {
   const [cameraStatus, setCameraStatus] = useState<'ready' | 'denied'>()
   const [isTorchOn, setIsTorchOn] = useState(false)
   const { run, isBusy, error } = useAction()
-  const isFocused = useIsFocused()
+  const isFocused = useContext(ShownContext)
   const isReadOnly = useIsReadOnly()
   const isDenied = cameraStatus === 'denied'
 
@@ -80,8 +81,8 @@ export function CheckPatronScreen(): ReactNode {
   const isCovered = step === 'details' || step === 'card'
   return (
     <Screen>
-      <Counter />
       <StatusBanners />
+      <StorageWarning isShown={step === 'scan'} />
       <Banner tone="caution">{check.notice}</Banner>
       <Banner tone="stop">{error}</Banner>
       <View style={layout.fill}>
@@ -112,7 +113,7 @@ export function CheckPatronScreen(): ReactNode {
           </View>
           {!isCovered && (
             <AfterDoubleTap key={step}>
-              <View style={layout.row}>
+              <View style={layout.doorActions}>
                 {deny}
                 <Button {...mainAction()} tone="sign" isDoorSize style={layout.fill} />
               </View>
@@ -144,6 +145,7 @@ export function CheckPatronScreen(): ReactNode {
           </View>
         )}
       </View>
+      <Counter />
     </Screen>
   )
 }

@@ -2,8 +2,8 @@ import { LIMITS } from '@venue-door/protocol'
 import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 import { Button } from '../../ui/controls'
+import { Dialog } from '../../ui/dialog'
 import { Field } from '../../ui/fields'
-import { Dialog } from '../../ui/screen'
 import { layout } from '../../ui/theme'
 
 const USUAL_REASONS = ['No ID', 'Underage', 'Intoxicated', 'Banned', 'ID not accepted', 'Behaviour']

@@ -1,17 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { type FieldName, isPossibleBirthDate, parseTypedDate } from '@venue-door/id-reader'
 import { Gender, LIMITS, requiredText } from '@venue-door/protocol'
-import { formatShortDate } from '@venue-door/rules'
+
 import type { ReactNode } from 'react'
-import { useForm } from 'react-hook-form'
+
 import { View } from 'react-native'
 import { z } from 'zod'
 import { Banner, Button } from '../../ui/controls'
-import { DATE_HINT, FormField, OptionalDate } from '../../ui/fields'
+import { DateField, FormField, SideBySide } from '../../ui/fields'
+import { useTypedForm } from '../../ui/form'
 import { Photo } from '../../ui/photo'
 import { Scroll } from '../../ui/screen'
 import { Text } from '../../ui/text'
 import { colors, layout } from '../../ui/theme'
+import { DATE_HINT, dateAsTyped, OptionalDate } from '../../ui/typed'
 import { type Check, type Details, detailsAsRead, disagreementIn } from './check'
 
 function detailsSchema(today: string) {
@@ -38,11 +39,8 @@ interface Props {
 
 export function DetailsForm({ check, today, children, onRetake, onDone }: Props): ReactNode {
   const start = check.details ?? detailsAsRead(check.reading)
-  const inWords = (date: string | null): string => (date ? formatShortDate(date) : '')
-  const { control, handleSubmit, watch, setValue } = useForm({
-    resolver: zodResolver(detailsSchema(today)),
-    defaultValues: { ...start, dob: inWords(start.dob), idExpiry: inWords(start.idExpiry) },
-  })
+  const typed = { ...start, dob: dateAsTyped(start.dob), idExpiry: dateAsTyped(start.idExpiry) }
+  const { control, handleSubmit, watch, setValue } = useTypedForm(detailsSchema(today), typed)
   const { notPrinted, alternatives } = check.reading
   const field = (name: FieldName) => {
     const cause = name in alternatives ? 'Day or month first? Check the ID' : 'Could not be read'
@@ -58,14 +56,10 @@ export function DetailsForm({ check, today, children, onRetake, onDone }: Props)
         </View>
         <Banner tone="caution">{disagreementIn(check.reading)}</Banner>
         <FormField {...field('fullName')} label="Name" autoCapitalize="characters" />
-        <View style={[layout.row, { alignItems: 'flex-start' }]}>
-          <View style={layout.fill}>
-            <FormField {...field('dob')} label="Date of birth" placeholder="DD/MM/YYYY" />
-          </View>
-          <View style={layout.fill}>
-            <FormField {...field('idExpiry')} label="Expiry" placeholder="DD/MM/YYYY" />
-          </View>
-        </View>
+        <SideBySide>
+          <DateField {...field('dob')} label="Date of birth" />
+          <DateField {...field('idExpiry')} label="Expiry" />
+        </SideBySide>
         <FormField {...field('idNumber')} label="ID number" autoCapitalize="characters" />
         <View style={layout.row}>
           <Text
@@ -85,7 +79,7 @@ export function DetailsForm({ check, today, children, onRetake, onDone }: Props)
           ))}
         </View>
       </Scroll>
-      <View style={[layout.row, layout.stack]}>
+      <View style={layout.doorActions}>
         {children}
         <Button label="Continue" tone="sign" isDoorSize style={layout.fill} onPress={handleSubmit(onDone)} />
       </View>

@@ -1,13 +1,14 @@
 import { FLAG_LABELS, REASON_LABELS } from '@venue-door/protocol'
 import { localTime } from '@venue-door/rules'
-import { type ReactNode, useState } from 'react'
+import { Fragment, type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 import { useView } from '../../session/client'
 import { Button } from '../../ui/controls'
 import { StoredPhoto } from '../../ui/photo'
 import { Text } from '../../ui/text'
 import { colors, layout } from '../../ui/theme'
-import type { Verdict } from './check'
+import { ClearNamesakeButton } from '../bans/clear-namesake'
+import type { Details, Verdict } from './check'
 
 function Finding({
   title,
@@ -40,7 +41,7 @@ function Finding({
 }
 
 /** The bans and earlier visits behind a verdict, each with the face to compare. */
-export function Findings({ flags }: Pick<Verdict, 'flags'>): ReactNode {
+export function Findings({ flags, patron }: Pick<Verdict, 'flags'> & { patron: Details }): ReactNode {
   const { calendar } = useView()
   return flags.flatMap((flag) => {
     const title = FLAG_LABELS[flag.kind]
@@ -56,14 +57,16 @@ export function Findings({ flags }: Pick<Verdict, 'flags'>): ReactNode {
       )
     }
     return ('bans' in flag ? flag.bans : []).map((ban) => (
-      <Finding
-        key={ban.id}
-        title={title}
-        detail={ban.patronName}
-        photoPath={ban.patronPhotoPath}
-        isStop={flag.kind === 'banned'}
-        reason={`${REASON_LABELS[ban.reasonCategory]}. ${ban.description}`}
-      />
+      <Fragment key={ban.id}>
+        <Finding
+          title={title}
+          detail={ban.patronName}
+          photoPath={ban.patronPhotoPath}
+          isStop={flag.kind === 'banned'}
+          reason={`${REASON_LABELS[ban.reasonCategory]}. ${ban.description}`}
+        />
+        <ClearNamesakeButton ban={ban} patron={patron} />
+      </Fragment>
     ))
   })
 }

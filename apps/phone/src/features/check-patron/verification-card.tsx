@@ -1,6 +1,7 @@
 import { FLAG_LABELS } from '@venue-door/protocol'
 import { FLAG_GATES, formatDate, formatInstant } from '@venue-door/rules'
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics'
+import Ban from 'lucide-react-native/icons/ban'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import OctagonX from 'lucide-react-native/icons/octagon-x'
 import Pencil from 'lucide-react-native/icons/pencil'
@@ -8,10 +9,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import X from 'lucide-react-native/icons/x'
 import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { ScrollView, View } from 'react-native'
+import { useGo } from '../../navigation/routes'
 import { useClient, useClientState, useView } from '../../session/client'
 import { Banner, Button } from '../../ui/controls'
+import { AfterDoubleTap, Dialog } from '../../ui/dialog'
 import { Photo } from '../../ui/photo'
-import { AfterDoubleTap, Dialog } from '../../ui/screen'
 import { Text } from '../../ui/text'
 import { colors, layout, tones } from '../../ui/theme'
 import { type Check, type Details, disagreementIn, type Verdict } from './check'
@@ -51,6 +53,7 @@ interface Props {
 
 export function VerificationCard({ check, details, children, onEdit, onAllow, onDiscard }: Props): ReactNode {
   const client = useClient()
+  const go = useGo()
   const { calendar, unsentIds } = useView()
   const syncedAt = useClientState(({ sync }) => sync.syncedAt)
   const [asked, setAsked] = useState<{ flags: string } | null>(null)
@@ -84,9 +87,9 @@ export function VerificationCard({ check, details, children, onEdit, onAllow, on
           {verdict.age}
         </Text>
       </View>
-      <ScrollView contentContainerStyle={[layout.stack, { gap: 8, paddingBottom: 0 }]}>
+      <ScrollView contentContainerStyle={[layout.stack, { gap: 6, paddingTop: 8, paddingBottom: 0 }]}>
         <Banner tone="caution">{disagreementIn(check.reading)}</Banner>
-        <Findings flags={verdict.flags} />
+        <Findings flags={verdict.flags} patron={details} />
         <View style={layout.row}>
           <Photo uri={check.idPhoto?.uri} label="ID photo" style={PHOTO} />
           <Photo uri={check.facePhoto?.uri} label="Face photo" style={PHOTO} />
@@ -111,13 +114,23 @@ export function VerificationCard({ check, details, children, onEdit, onAllow, on
           </View>
         </View>
         <Banner tone="caution">{!syncedAt && 'This phone does not have the whole ban list.'}</Banner>
-        <Text kind="quiet">
-          {check.reading.source === 'qr' && 'QR details are unverified.\n'}
-          {syncedAt && `Ban list as of ${formatInstant(calendar, syncedAt)}`}
-        </Text>
+        <View style={layout.row}>
+          <Text kind="quiet" style={layout.fill}>
+            {check.reading.source === 'qr' && 'QR details are unverified.\n'}
+            {syncedAt && `Ban list as of ${formatInstant(calendar, syncedAt)}`}
+          </Text>
+          <Button
+            label="Ban or warn"
+            icon={Ban}
+            hidesLabel
+            onPress={() =>
+              go.to('New ban', { patron: { ...details, photos: [check.facePhoto?.jpeg, check.idPhoto?.jpeg] } })
+            }
+          />
+        </View>
       </ScrollView>
       <AfterDoubleTap>
-        <View style={[layout.row, { gap: 56 }]}>
+        <View style={[layout.doorActions, { gap: 56 }]}>
           {children}
           <Button
             label="Allow entry"

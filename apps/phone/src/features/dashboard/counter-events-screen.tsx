@@ -1,11 +1,10 @@
 import type { CounterEvent } from '@venue-door/protocol'
 import { localTime } from '@venue-door/rules'
 import type { ReactNode } from 'react'
-import { FlatList } from 'react-native'
-import { useGo } from '../../navigation/routes'
+
 import { guardName, useView } from '../../session/client'
 import { Row } from '../../ui/controls'
-import { Empty, Screen } from '../../ui/screen'
+import { List, Screen } from '../../ui/screen'
 import { Text } from '../../ui/text'
 
 function describe({ setTo, delta, entryId }: CounterEvent): string {
@@ -17,18 +16,16 @@ function describe({ setTo, delta, entryId }: CounterEvent): string {
 export function CounterEventsScreen(): ReactNode {
   const view = useView()
   return (
-    <Screen title="Inside now" onBack={useGo().goBack}>
-      <FlatList
-        data={view.counterEvents}
-        ListEmptyComponent={<Empty>Nobody has been counted tonight</Empty>}
-        renderItem={({ item }) => (
+    <Screen title="Inside now">
+      <List of={view.counterEvents} whenEmpty="Nobody has been counted tonight">
+        {(item) => (
           <Row
             lead={<Text>{localTime(view.calendar, item.at)}</Text>}
             title={describe(item)}
             detail={guardName(view, item.guardId)}
           />
         )}
-      />
+      </List>
     </Screen>
   )
 }

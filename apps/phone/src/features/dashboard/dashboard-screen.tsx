@@ -1,67 +1,111 @@
+import { reviewRoute } from '@venue-door/protocol/routes/review'
 import { formatNight } from '@venue-door/rules'
 import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import type { ReactNode } from 'react'
 import { ScrollView } from 'react-native'
 import { useGo } from '../../navigation/routes'
-import { useClientState, useView } from '../../session/client'
+import { useClient, useClientState, useIsSupervisor, useMe, useView } from '../../session/client'
+import { useRemote } from '../../session/use-remote'
 import { Button, Row } from '../../ui/controls'
 import { Screen } from '../../ui/screen'
 import { Text } from '../../ui/text'
 import { colors } from '../../ui/theme'
+import { concernsAbout } from '../guards/concerns'
+import { awaitsSignOff } from '../incidents/sign-off'
 import { Counter } from './counter'
 import { StatusBanners } from './status-banners'
 
-function Tile({ count, ...row }: { title: string; detail?: string; count: number; onPress(): void }): ReactNode {
+function Tile({
+  count,
+  ...row
+}: {
+  title: string
+  detail?: string
+  count: number | string
+  onPress(): void
+}): ReactNode {
+  const numeral = (
+    <Text kind="numeral" color={colors.sign} style={{ fontSize: 40, lineHeight: 44 }}>
+      {count}
+    </Text>
+  )
+  return <Row {...row} end={numeral} />
+}
+
+function SupervisorRows(): ReactNode {
+  const go = useGo()
+  const { data } = useRemote(reviewRoute, { query: {} })
   return (
-    <Row
-      {...row}
-      end={
-        <Text kind="numeral" color={colors.sign} style={{ fontSize: 44 }}>
-          {count}
-        </Text>
-      }
-    />
+    <>
+      <Tile
+        title="Review"
+        count={data ? `${data.items.length}${data.next ? '+' : ''}` : ''}
+        onPress={() => go.to('Review')}
+      />
+      <Row title="Night report" onPress={() => go.to('Night report')} />
+      <Row title="Registers and exports" onPress={() => go.to('Exports')} />
+    </>
   )
 }
 
 export function DashboardScreen(): ReactNode {
+  const client = useClient()
   const go = useGo()
-  const { venue, counts, night } = useView()
+  const me = useMe()
+  const isSupervisor = useIsSupervisor()
+  const { venue, counts, night, guards, incidents } = useView()
   const attentionCount = useClientState(({ attention }) => attention.length)
+  const concernCount = isSupervisor
+    ? guards.filter((guard) => concernsAbout(guard, client.now(), night).length > 0).length
+    : 0
+  const unsignedCount = incidents.filter((incident) => awaitsSignOff(incident, me.id)).length
   return (
     <Screen title={venue.name}>
       <StatusBanners />
       <ScrollView>
         {attentionCount > 0 && (
-          <Tile title="Needs attention" count={attentionCount} onPress={() => go.navigate('Needs attention')} />
+          <Tile title="Needs attention" count={attentionCount} onPress={() => go.to('Needs attention')} />
+        )}
+        {isSupervisor && venue.restoredAt && (
+          <Row title="A backup was restored" detail="See what was lost" onPress={() => go.to('Backups')} />
         )}
         <Tile
           title="Today's entries"
           detail={formatNight(night)}
           count={counts.entries}
-          onPress={() => go.navigate('Entry Log')}
+          onPress={() => go.toTab('Entry Log')}
         />
-        <Tile title="Inside now" count={venue.occupancy} onPress={() => go.navigate('Inside now')} />
-        <Tile
-          title="Active bans"
-          count={counts.activeBans}
-          onPress={() => go.navigate('Bans', { segment: 'Active' })}
-        />
+        <Tile title="Inside now" count={venue.occupancy} onPress={() => go.to('Inside now')} />
+        <Tile title="Active bans" count={counts.activeBans} onPress={() => go.toTab('Bans', { segment: 'Active' })} />
         <Tile
           title="Pending ban requests"
           count={counts.pendingBans}
-          onPress={() => go.navigate('Bans', { segment: 'Pending' })}
+          onPress={() => go.toTab('Bans', { segment: 'Pending' })}
         />
+        <Tile
+          title="Guard Portal"
+          detail={concernCount > 0 ? `${concernCount} to look at` : 'On duty now'}
+          count={guards.filter(({ onDuty }) => onDuty).length}
+          onPress={() => go.to('Guard Portal')}
+        />
+        <Row
+          title="Incidents"
+          detail={unsignedCount > 0 ? `${unsignedCount} to sign off` : undefined}
+          onPress={() => go.to('Incidents')}
+        />
+        <Row title="Inspections" onPress={() => go.to('Inspections')} />
+        {isSupervisor && <SupervisorRows />}
+        <Row title={me.onDuty ? 'Clock off' : 'Clock on'} detail={me.displayName} onPress={() => go.to('Attendance')} />
       </ScrollView>
-      <Counter isDoorSize />
       <Button
         label="Check Patron"
         icon={ArrowRight}
         tone="sign"
         isDoorSize
-        onPress={() => go.navigate('Check Patron')}
-        style={{ margin: 12 }}
+        onPress={() => go.toTab('Check Patron')}
+        style={{ marginHorizontal: 12, marginVertical: 6 }}
       />
+      <Counter />
     </Screen>
   )
 }

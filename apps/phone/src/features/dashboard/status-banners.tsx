@@ -7,6 +7,7 @@ export function StatusBanners(): ReactNode {
   const { calendar } = useView()
   const { connection, syncedAt, clockWarning } = useClientState(({ sync }) => sync)
   const isReadOnly = useIsReadOnly()
+  const isDoorOnly = useClientState(({ session }) => session.status === 'signed-in' && session.mode === 'door-only')
   return (
     <>
       <Banner>
@@ -17,6 +18,7 @@ export function StatusBanners(): ReactNode {
         {connection === 'app-too-old' && 'Update the app to sync. Everything is kept meanwhile.'}
       </Banner>
       <Banner tone="caution">{clockWarning !== null && "This phone's clock is wrong. Check its date and time."}</Banner>
+      <Banner>{isDoorOnly && 'Door work only, until the server has confirmed your PIN.'}</Banner>
       <Banner tone="stop">
         {isReadOnly && 'Read-only: your session has ended. Sign out in Settings, and sign in again.'}
       </Banner>

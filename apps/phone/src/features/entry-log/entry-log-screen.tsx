@@ -1,87 +1,71 @@
-import { parseTypedDate } from '@venue-door/id-reader'
-import { addDays, formatNight, localTime } from '@venue-door/rules'
-import ChevronLeft from 'lucide-react-native/icons/chevron-left'
-import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { entryName, type PatronEntry } from '@venue-door/protocol'
+import { localTime } from '@venue-door/rules'
+import LayoutGrid from 'lucide-react-native/icons/layout-grid'
+import ListIcon from 'lucide-react-native/icons/list'
 import { type ReactNode, useState } from 'react'
-import { FlatList, View } from 'react-native'
+import { View } from 'react-native'
 import { useGo } from '../../navigation/routes'
 import { guardName, useView } from '../../session/client'
-import { Banner, Button, Row } from '../../ui/controls'
+import { Button, Row } from '../../ui/controls'
 import { Field } from '../../ui/fields'
-import { Dialog, Empty, Screen } from '../../ui/screen'
+import { NightPicker, useNight } from '../../ui/night-picker'
+import { List, Screen } from '../../ui/screen'
 import { Text } from '../../ui/text'
 import { colors, layout } from '../../ui/theme'
+import { PhotoGrid } from './photo-grid'
 import { useEntries } from './use-entries'
 
-function NightDialog({ onChoose, onClose }: { onChoose(night: string): void; onClose(): void }): ReactNode {
-  const [typed, setTyped] = useState('')
-  const night = parseTypedDate(typed)
+function EntryRow({ entry }: { entry: PatronEntry }): ReactNode {
+  const go = useGo()
+  const view = useView()
+  const isAllowed = entry.outcome === 'allowed'
   return (
-    <Dialog title="Go to a night" onClose={onClose}>
-      <Field label="Date" placeholder="DD/MM/YYYY" value={typed} onChangeText={setTyped} />
-      <Button
-        label={night ? formatNight(night) : 'Type a date'}
-        tone="sign"
-        disabled={!night}
-        onPress={() => night && onChoose(night)}
-      />
-    </Dialog>
+    <Row
+      lead={<Text>{localTime(view.calendar, entry.at)}</Text>}
+      title={entryName(entry)}
+      detail={guardName(view, entry.guardId) + (entry.pendingPhotoPaths.length > 0 ? ' · photo pending' : '')}
+      end={<Text color={isAllowed ? colors.clear : colors.stopInk}>{isAllowed ? 'Allowed' : 'Denied'}</Text>}
+      onPress={() => go.to('Entry', { id: entry.id })}
+    />
   )
 }
 
 export function EntryLogScreen(): ReactNode {
-  const go = useGo()
-  const view = useView()
-  // Null follows tonight across 06:00.
-  const [chosen, setChosen] = useState<string | null>(null)
-  const [isChoosing, setIsChoosing] = useState(false)
+  const tonight = useView().night
+  const picker = useNight()
   const [query, setQuery] = useState('')
-  const night = chosen ?? view.night
-  const { entries, isLoading, error, loadMore } = useEntries(night, query)
-  const choose = (date: string): void => {
-    setChosen(date < view.night ? date : null)
-    setIsChoosing(false)
-  }
-  const whenNone = query ? 'No entries match' : chosen ? 'No entries that night' : 'No entries yet today'
+  const [prefersGrid, setPrefersGrid] = useState(false)
+  const entries = useEntries(picker.night, query)
+  const held = 'items' in entries ? null : entries
+  const whenEmpty = query
+    ? 'No entries match'
+    : picker.night < tonight
+      ? 'No entries that night'
+      : 'No entries yet today'
   return (
     <Screen title="Entry Log">
-      <View style={[layout.stack, layout.ruled]}>
-        <View style={layout.row}>
-          <Button label="Night before" icon={ChevronLeft} hidesLabel onPress={() => choose(addDays(night, -1))} />
-          <Button label={formatNight(night)} onPress={() => setIsChoosing(true)} style={layout.fill} />
-          <Button
-            label="Night after"
-            icon={ChevronRight}
-            hidesLabel
-            disabled={!chosen}
-            onPress={() => choose(addDays(night, 1))}
-          />
+      <View style={[layout.stack, layout.ruled, { gap: 6 }]}>
+        <NightPicker {...picker} />
+        <View style={[layout.row, { alignItems: 'flex-end', gap: 4 }]}>
+          <View style={layout.fill}>
+            <Field label="Search by name or ID number" value={query} onChangeText={setQuery} />
+          </View>
+          {held && (
+            <Button
+              label={prefersGrid ? 'List' : 'Faces'}
+              icon={prefersGrid ? ListIcon : LayoutGrid}
+              onPress={() => setPrefersGrid(!prefersGrid)}
+            />
+          )}
         </View>
-        <Field label="Search by name or ID number" value={query} onChangeText={setQuery} />
       </View>
-      <Banner tone="caution">{error}</Banner>
-      <FlatList
-        data={entries}
-        onEndReached={loadMore}
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={error ? null : <Empty>{isLoading ? 'Loading…' : whenNone}</Empty>}
-        renderItem={({ item: entry }) => (
-          <Row
-            lead={<Text>{localTime(view.calendar, entry.at)}</Text>}
-            title={entry.fullName || 'No ID'}
-            detail={guardName(view, entry.guardId) + (entry.pendingPhotoPaths.length > 0 ? ' · photo pending' : '')}
-            end={
-              entry.outcome === 'allowed' ? (
-                <Text color={colors.clear}>Allowed</Text>
-              ) : (
-                <Text color={colors.stopInk}>Denied</Text>
-              )
-            }
-            onPress={() => go.navigate('Entry', { entry })}
-          />
-        )}
-      />
-      {isChoosing && <NightDialog onChoose={choose} onClose={() => setIsChoosing(false)} />}
+      {held && prefersGrid ? (
+        <PhotoGrid key={picker.night} entries={held} whenEmpty={whenEmpty} />
+      ) : (
+        <List of={entries} whenEmpty={whenEmpty}>
+          {(entry) => <EntryRow entry={entry} />}
+        </List>
+      )}
     </Screen>
   )
 }

@@ -1,24 +1,23 @@
-import type { RouteProp } from '@react-navigation/native'
-import { FLAG_LABELS, MARK_LABELS, METHOD_LABELS } from '@venue-door/protocol'
+import { describeOutcome, entryName, FLAG_LABELS, METHOD_LABELS, type PatronEntry } from '@venue-door/protocol'
+import { entryRoute } from '@venue-door/protocol/routes/entries'
 import { formatDate, formatInstant } from '@venue-door/rules'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { type Routes, useGo } from '../../navigation/routes'
-import { guardName, useView } from '../../session/client'
-import { Banner, Button } from '../../ui/controls'
-import { Facts } from '../../ui/facts'
-import { StoredPhoto } from '../../ui/photo'
-import { Screen, Scroll } from '../../ui/screen'
-import { layout } from '../../ui/theme'
+import { guardName, useIsSupervisor, useView } from '../../session/client'
+import { useRemote } from '../../session/use-remote'
+import { Button } from '../../ui/controls'
+import { DialogButton } from '../../ui/dialog'
+import { describeMarks, Facts, Trail } from '../../ui/facts'
+import { Gallery } from '../../ui/gallery'
+import { LoadStatus, Screen, Scroll, SHARE_ROW } from '../../ui/screen'
+import { ClearNamesakeButton } from '../bans/clear-namesake'
+import { patronOf } from '../bans/patron-of'
+import { CorrectEntryDialog } from './correct-entry-dialog'
 
-const PHOTO = { flex: 1, aspectRatio: 1 }
-
-export function EntryScreen({ route }: { route: RouteProp<Routes, 'Entry'> }): ReactNode {
-  const go = useGo()
+function EntryFacts({ entry }: { entry: PatronEntry }): ReactNode {
   const view = useView()
-  const entry = view.entries.find(({ id }) => id === route.params.entry.id) ?? route.params.entry
   const facts = {
-    Outcome: entry.outcome === 'allowed' ? 'Allowed' : `Denied: ${entry.denyReason ?? 'no reason given'}`,
+    Outcome: describeOutcome(entry),
     Time: formatInstant(view.calendar, entry.at),
     Guard: guardName(view, entry.guardId),
     Born: entry.dob && formatDate(entry.dob),
@@ -29,19 +28,51 @@ export function EntryScreen({ route }: { route: RouteProp<Routes, 'Entry'> }): R
     Flags: entry.flags.map((kind) => FLAG_LABELS[kind]).join(', '),
     Overridden: entry.overridden.map((kind) => FLAG_LABELS[kind]).join(', '),
     'Edited away': entry.editedAwayBanIds.length > 0 && 'A ban matched the details as first read',
-    Notes: entry.marks.map((mark) => MARK_LABELS[mark]).join('. '),
+    Notes: describeMarks(entry.marks),
   }
+  return <Facts facts={facts} />
+}
+
+export function EntryScreen({ id }: Routes['Entry']): ReactNode {
+  const go = useGo()
+  const view = useView()
+  const isSupervisor = useIsSupervisor()
+  const held = view.entries.find((entry) => entry.id === id)
+  const remote = useRemote(entryRoute, { params: { id } }, { enabled: !held || held.correctedAt !== null })
+  const entry = held ?? remote.data
+  if (!entry) {
+    return (
+      <Screen title="Entry">
+        <LoadStatus of={remote} />
+      </Screen>
+    )
+  }
+  const { matchedBanId, dob } = entry
+  const matchedBan = view.bans.find((ban) => ban.id === matchedBanId)
+  const actions = (
+    <>
+      <Button label="Ban or warn" style={SHARE_ROW} onPress={() => go.to('New ban', { patron: patronOf(entry) })} />
+      {held && <Button label="Incident" style={SHARE_ROW} onPress={() => go.to('New incident', { entryId: id })} />}
+      {isSupervisor && !entry.detailsErasedAt && (
+        <DialogButton label="Correct" style={SHARE_ROW}>
+          {(close) => <CorrectEntryDialog entry={entry} onClose={close} />}
+        </DialogButton>
+      )}
+    </>
+  )
   return (
-    <Screen title={entry.fullName || 'No ID'} onBack={go.goBack}>
-      <Banner>{entry.pendingPhotoPaths.length > 0 && 'Photo pending'}</Banner>
+    <Screen title={entryName(entry)} actions={actions}>
       <Scroll>
-        <View style={layout.row}>
-          <StoredPhoto path={entry.idPhotoPath} size="full" label="ID photo" style={PHOTO} />
-          <StoredPhoto path={entry.facePhotoPath} size="full" label="Face photo" style={PHOTO} />
-        </View>
-        <Facts facts={facts} />
+        <Gallery
+          photos={{ 'ID photo': entry.idPhotoPath, 'Face photo': entry.facePhotoPath }}
+          pendingPaths={entry.pendingPhotoPaths}
+        />
+        <EntryFacts entry={entry} />
+        {matchedBanId && <Button label="See the ban that matched" onPress={() => go.to('Ban', { id: matchedBanId })} />}
+        {matchedBan && dob && <ClearNamesakeButton ban={matchedBan} patron={{ ...entry, dob }} />}
+        {held?.correctedAt && <LoadStatus of={remote} />}
+        <Trail corrections={remote.data?.corrections} />
       </Scroll>
-      <Button label="Ban or warn" onPress={() => go.navigate('New ban', { entry })} style={{ margin: 12 }} />
     </Screen>
   )
 }

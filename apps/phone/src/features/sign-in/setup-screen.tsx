@@ -1,47 +1,58 @@
-import { zodResolver } from '@hookform/resolvers/zod'
+import { Refusal } from '@venue-door/protocol'
 import { setupRoute } from '@venue-door/protocol/routes/auth'
-import { VenueSettings } from '@venue-door/protocol/routes/venue'
 import { type ReactNode, useState } from 'react'
-import { useForm } from 'react-hook-form'
-import { z } from 'zod'
+import type { Control } from 'react-hook-form'
+import type { z } from 'zod'
 import { device } from '../../platform/device'
 import { useClient } from '../../session/client'
-import { useAction } from '../../session/use-action'
-import { Banner, Button } from '../../ui/controls'
+import { Button, Section } from '../../ui/controls'
 import { FormField } from '../../ui/fields'
+import { FormScreen, useTypedForm } from '../../ui/form'
 import { Screen, Scroll } from '../../ui/screen'
 import { Text } from '../../ui/text'
+import { type TypedVenue, VenueFields, VenueForm } from '../settings/venue-fields'
 
-const typedNumber = z.string().transform(Number)
-const SetupForm = setupRoute.body.pick({ displayName: true, email: true, password: true }).extend({
-  venue: VenueSettings.pick({ name: true, state: true, timeZone: true }).extend({
-    capacity: typedNumber.pipe(VenueSettings.shape.capacity),
-    minAge: typedNumber.pipe(VenueSettings.shape.minAge.unwrap()),
-  }),
-})
+const SetupForm = VenueForm.extend(setupRoute.body.pick({ displayName: true, email: true, password: true }).shape)
 
-export function SetupScreen({ token, onDone }: { token: string; onDone(): void }): ReactNode {
+export function SetupScreen({
+  token,
+  onDone,
+}: {
+  token: string
+  onDone(supervisorId: string | null): void
+}): ReactNode {
   const client = useClient()
-  const { run, isBusy, error } = useAction()
   const [recoveryKey, setRecoveryKey] = useState<string | null>(null)
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions()
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(SetupForm),
-    defaultValues: {
-      displayName: '',
-      email: '',
-      password: '',
-      venue: { name: '', state: '', timeZone, capacity: '', minAge: '18' },
+  const form = useTypedForm(SetupForm, {
+    ...{
+      name: '',
+      state: '',
+      timeZone,
+      capacity: '',
+      minAge: '18',
+      photoRetentionDays: '90',
+      detailsRetentionDays: '',
     },
+    ...{ displayName: '', email: '', password: '' },
   })
-  const create = handleSubmit((values) =>
-    run(async () => {
-      const result = await client.setUp(device.ownServerUrl ?? '', { ...values, token })
-      device.forgetSetupToken()
-      if (result.recoveryKey) setRecoveryKey(result.recoveryKey)
-      else onDone()
-    }),
-  )
+  const { control } = form
+  function finish(): void {
+    const { session } = client.getState()
+    onDone(session.status === 'signed-in' ? session.guard.id : null)
+  }
+  async function create({ displayName, email, password, ...venue }: z.output<typeof SetupForm>): Promise<void> {
+    const result = await client
+      .setUp(device.ownServerUrl ?? '', { token, venue, displayName, email, password })
+      .catch((error: unknown) => {
+        throw error instanceof Refusal
+          ? new Refusal(error.code, error.message, error.field?.replace('venue.', ''))
+          : error
+      })
+    device.forgetSetupToken()
+    if (result.recoveryKey) setRecoveryKey(result.recoveryKey)
+    else finish()
+  }
   if (recoveryKey) {
     return (
       <Screen title="Your recovery key">
@@ -52,25 +63,18 @@ export function SetupScreen({ token, onDone }: { token: string; onDone(): void }
           <Text kind="strong" selectable>
             {recoveryKey}
           </Text>
-          <Button label="I have saved it" tone="sign" isDoorSize onPress={onDone} />
+          <Button label="I have saved it" tone="sign" isDoorSize onPress={finish} />
         </Scroll>
       </Screen>
     )
   }
   return (
-    <Screen title="Set up your venue">
-      <Scroll>
-        <FormField control={control} name="venue.name" label="Venue name" />
-        <FormField control={control} name="venue.state" label="State or region" />
-        <FormField control={control} name="venue.timeZone" label="Time zone" placeholder="Australia/Sydney" />
-        <FormField control={control} name="venue.capacity" label="Capacity" inputMode="numeric" />
-        <FormField control={control} name="venue.minAge" label="Minimum age" inputMode="numeric" />
-        <FormField control={control} name="displayName" label="Your name" />
-        <FormField control={control} name="email" label="E-mail" inputMode="email" autoCapitalize="none" />
-        <FormField control={control} name="password" label="Password" secureTextEntry autoComplete="new-password" />
-        <Banner tone="stop">{error}</Banner>
-        <Button label="Create venue" tone="sign" isDoorSize disabled={isBusy} onPress={create} />
-      </Scroll>
-    </Screen>
+    <FormScreen title="Set up your venue" form={form} submitLabel="Create venue" onSubmit={create}>
+      <VenueFields control={control as unknown as Control<TypedVenue>} />
+      <Section title="Your supervisor account" />
+      <FormField control={control} name="displayName" label="Your name" />
+      <FormField control={control} name="email" label="E-mail" inputMode="email" autoCapitalize="none" />
+      <FormField control={control} name="password" label="Password" secureTextEntry autoComplete="new-password" />
+    </FormScreen>
   )
 }

@@ -1,4 +1,4 @@
-import { STORED_PHOTO, type Still } from './types'
+import { FRAME, STORED_PHOTO, type Still } from './types'
 
 function encode(image: ImageBitmap, longSidePixels: number, quality: number): Promise<Blob> {
   const scale = Math.min(1, longSidePixels / Math.max(image.width, image.height))
@@ -23,4 +23,11 @@ export async function stillFromImage(source: ImageBitmapSource): Promise<Still> 
     jpeg: new Uint8Array(await stored.arrayBuffer()),
     release: () => URL.revokeObjectURL(uri),
   }
+}
+
+export async function frameFromImage(source: ImageBitmapSource): Promise<Uint8Array> {
+  const image = await createImageBitmap(source)
+  const jpeg = await encode(image, FRAME.longSidePixels, FRAME.quality)
+  image.close()
+  return new Uint8Array(await jpeg.arrayBuffer())
 }

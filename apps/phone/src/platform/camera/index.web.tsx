@@ -1,25 +1,26 @@
 import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react'
 import { decodeFrame } from '../id-reading/decode-frame.web'
-import { stillFromImage } from './canvas-still.web'
+import { frameFromImage, stillFromImage } from './canvas-still.web'
 import type { CameraProps } from './types'
 
 const FRAME_GAP_MS = 80
-const VIDEO = { facingMode: 'environment', width: { ideal: 1920 }, height: { ideal: 1080 } }
+const BACK = { facingMode: 'environment', width: { ideal: 1920 }, height: { ideal: 1080 } }
+const FRONT = { facingMode: 'user', width: { ideal: 640 }, height: { ideal: 480 } }
 
-export function Camera({ ref, isTorchOn, onCode, onStatus }: CameraProps): ReactNode {
+export function Camera({ ref, isFront, isTorchOn = false, onCode, onStatus }: CameraProps): ReactNode {
   const video = useRef<HTMLVideoElement>(null)
   const [stream, setStream] = useState<MediaStream | null>(null)
   const reportCode = useEffectEvent((text: string) => onCode?.(text))
   const isScanning = onCode !== undefined
 
   useEffect(() => {
-    const opening = navigator.mediaDevices.getUserMedia({ video: VIDEO })
+    const opening = navigator.mediaDevices.getUserMedia({ video: isFront ? FRONT : BACK })
     opening.then(setStream, () => onStatus('denied'))
     const stop = (opened: MediaStream): void => {
       for (const track of opened.getTracks()) track.stop()
     }
     return () => void opening.then(stop, () => undefined)
-  }, [onStatus])
+  }, [isFront, onStatus])
 
   useEffect(() => {
     if (video.current) video.current.srcObject = stream
@@ -52,7 +53,10 @@ export function Camera({ ref, isTorchOn, onCode, onStatus }: CameraProps): React
     }
   }, [isScanning])
 
-  useImperativeHandle(ref, () => ({ takeStill: () => stillFromImage(video.current as HTMLVideoElement) }))
+  useImperativeHandle(ref, () => ({
+    takeStill: () => stillFromImage(video.current as HTMLVideoElement),
+    takeFrame: () => frameFromImage(video.current as HTMLVideoElement),
+  }))
   return (
     <video
       ref={video}
@@ -60,7 +64,13 @@ export function Camera({ ref, isTorchOn, onCode, onStatus }: CameraProps): React
       muted
       playsInline
       onPlaying={() => onStatus('ready')}
-      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }}
+      style={{
+        position: 'absolute',
+        width: '100%',
+        height: '100%',
+        objectFit: 'cover',
+        scale: isFront ? '-1 1' : undefined,
+      }}
     />
   )
 }

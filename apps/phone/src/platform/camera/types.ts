@@ -12,13 +12,18 @@ export interface Still {
 
 export const STORED_PHOTO = { longSidePixels: 1_280, quality: 0.75 }
 
+export const FRAME = { longSidePixels: 640, quality: 0.8 }
+
 export interface CameraHandle {
   takeStill(): Promise<Still>
+  /** A small JPEG, for the face check. */
+  takeFrame(): Promise<Uint8Array>
 }
 
 export interface CameraProps {
-  ref: Ref<CameraHandle>
-  isTorchOn: boolean
+  ref?: Ref<CameraHandle>
+  isFront?: boolean
+  isTorchOn?: boolean
   /** Frames are searched for codes only while this is given. */
   onCode?: (text: string) => void
   onStatus(status: 'ready' | 'denied'): void

@@ -21,6 +21,8 @@ export const accounts = [
     on_duty boolean not null default false,
     last_shift_event_at timestamptz,
     last_match_score integer,
+    asked_supervisor_at timestamptz,
+    asked_device_id text,
     version bigint not null,
     unique (account_id, venue_id)
   )`,

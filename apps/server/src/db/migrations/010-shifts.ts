@@ -11,11 +11,27 @@ export const shifts = [
     note text,
     confirmed_by uuid references guards,
     head_turn_seen boolean not null default false,
-    number_worn text not null default '',
+    licence_no text not null,
+    licence_expiry date,
+    security_firm text not null,
+    number_worn text not null,
     corrected_at timestamptz,
+    sequence bigint not null,
     version bigint not null
   )`,
-  'create index shift_events_by_guard on shift_events (guard_id, at)',
+  'create index shift_events_by_guard on shift_events (guard_id, sequence)',
   'create index shift_events_by_time on shift_events (venue_id, at)',
   'create trigger kept before delete or truncate on shift_events execute function refuse_change()',
+  `create table face_references (
+    path text collate "C" primary key,
+    venue_id uuid not null references venues,
+    guard_id uuid not null references guards,
+    vector jsonb not null
+  )`,
+  `create table attendance_attempts (
+    guard_id uuid primary key references guards,
+    id uuid not null,
+    started_at timestamptz not null,
+    progress jsonb not null
+  )`,
 ]

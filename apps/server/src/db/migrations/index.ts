@@ -9,6 +9,7 @@ import { inspections } from './008-inspections'
 import { incidents } from './009-incidents'
 import { shifts } from './010-shifts'
 import { upkeep } from './011-upkeep'
+import { oversight } from './012-oversight'
 
 /** Each is a list of statements. Those not yet applied run in the order of their names, in one transaction. */
 export const MIGRATIONS: Record<string, readonly string[]> = {
@@ -23,4 +24,5 @@ export const MIGRATIONS: Record<string, readonly string[]> = {
   '009-incidents': incidents,
   '010-shifts': shifts,
   '011-upkeep': upkeep,
+  '012-oversight': oversight,
 }

@@ -9,7 +9,9 @@ export interface AccountTables {
   /** Credentials. `passwordHash` is null until an invite is redeemed; a new password starts a new generation. */
   accounts: { id: string; email: string; passwordHash: string | null; tokenGeneration: Generated<number> }
   /** An account's membership of a venue. */
-  guards: Pick<Guard, GuardColumn> & GuardDefaults & Versioned & { accountId: string }
+  guards: Pick<Guard, GuardColumn> &
+    GuardDefaults &
+    Versioned & { accountId: string; askedDeviceId: Generated<string | null> }
   oneTimeCodes: {
     hash: string
     purpose: 'first_venue' | 'another_venue' | 'password'

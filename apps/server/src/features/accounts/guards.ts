@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import { type Guard, Refusal } from '@venue-door/protocol'
-import type { Db } from '../../db/tables'
+import type { Selectable } from 'kysely'
+import { found } from '../../db/found'
+import type { Db, Tables } from '../../db/tables'
 import { afterPosition, type PullSource } from '../sync/pull-source'
 import type { VenueWrite } from '../venue/write-venue'
+
+export type GuardRow = Selectable<Tables['guards']>
 
 export interface NewGuard
   extends Pick<Guard, 'displayName' | 'role'>,
@@ -31,8 +35,29 @@ export async function addGuard(
     .executeTakeFirstOrThrow()
 }
 
-export function readGuard(db: Db, guardId: string): Promise<Guard & { accountId: string }> {
+export function readGuard(db: Db, guardId: string): Promise<GuardRow> {
   return db.selectFrom('guards').selectAll().where('id', '=', guardId).executeTakeFirstOrThrow()
+}
+
+export function requireGuard(db: Db, venueId: string, guardId: string): Promise<GuardRow> {
+  return found('guard', db.selectFrom('guards').selectAll().where('venueId', '=', venueId).where('id', '=', guardId))
+}
+
+export function updateGuard(
+  { db, version }: VenueWrite,
+  guardId: string,
+  changes: Partial<GuardRow>,
+): Promise<GuardRow> {
+  return db
+    .updateTable('guards')
+    .set({ ...changes, version })
+    .where('id', '=', guardId)
+    .returningAll()
+    .executeTakeFirstOrThrow()
+}
+
+export async function emailOf(db: Db, { accountId }: GuardRow): Promise<string> {
+  return (await db.selectFrom('accounts').select('email').where('id', '=', accountId).executeTakeFirstOrThrow()).email
 }
 
 export const guardSource: PullSource<'guards'> = {

@@ -3,6 +3,7 @@ import { HOUR_MS } from '@venue-door/rules'
 import { type Context, instantAfter } from '../../context'
 import type { Feature } from '../../feature'
 import { route } from '../../http/route'
+import { changePassword } from './change-password'
 import { redeemCode } from './codes'
 import { checkPassword, endSession, refreshSession, startSession } from './sessions'
 import { useSetupLink } from './setup'
@@ -26,6 +27,7 @@ export function accounts(recoveryKey: () => Promise<string | null> = async () =>
         await endSession(context, body.refreshToken)
         return {}
       }),
+      changePassword,
       route(redeemCodeRoute, ({ context, body }) => redeemCode(context, body)),
       route(setupRoute, async ({ context, body }) => {
         const session = await useSetupLink(context, body)

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto'
+import type { AuditAction } from '@venue-door/protocol/routes/audit'
 import type { Db } from '../../db/tables'
 import type { AuditDetails } from '../../db/tables/trails'
 
 export interface AuditEvent {
   guardId: string | null
-  /** `noun.verb`, such as `warning.delete`. */
-  action: string
+  action: AuditAction
   recordId?: string
   /** No patron data: the audit log outlives erasure. */
   details?: AuditDetails
@@ -20,4 +20,16 @@ export async function recordAudit(
     .insertInto('auditLog')
     .values({ ...event, id: randomUUID(), venueId, details: JSON.stringify(details), at: now })
     .execute()
+}
+
+/** For settings and the roster, which hold no patron data: each changed field, with its old and new value. */
+export function changedFields(before: object, after: object): AuditDetails {
+  const changes = Object.entries(after).map(([field, to]) => [field, before[field as keyof object], to])
+  const real = changes.filter(([, from, to]) => to !== undefined && from !== to)
+  return Object.fromEntries(
+    real.map(([field, from, to]) => [
+      field,
+      `${from === '' ? 'none' : (from ?? 'none')} to ${to === '' ? 'none' : (to ?? 'none')}`,
+    ]),
+  )
 }

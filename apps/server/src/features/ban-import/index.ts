@@ -1,19 +1,20 @@
 import { randomUUID } from 'node:crypto'
 import { Refusal } from '@venue-door/protocol'
 import {
+  banImportsRoute,
   type ImportedBan,
   type ImportField,
   importBansRoute,
   undoImportRoute,
 } from '@venue-door/protocol/routes/ban-import'
-import { calendarFor, idNumberKey, localDate, nameWords } from '@venue-door/rules'
+import { idNumberKey, localDate, nameWords } from '@venue-door/rules'
 import { insertRows } from '../../db/insert-rows'
 import type { Db } from '../../db/tables'
 import type { Feature } from '../../feature'
 import { route } from '../../http/route'
 import { recordAudit } from '../audit/record-audit'
 import { banRow } from '../bans/queries'
-import { readVenueRow } from '../venue/queries'
+import { venueCalendar } from '../venue/calendar'
 import { writeVenue } from '../venue/write-venue'
 import { readBanList } from './reading/ban-list'
 
@@ -41,9 +42,9 @@ async function unknownBans(db: Db, venueId: string, rows: ImportedBan[]): Promis
   return [...byKey.values()]
 }
 
-const importBans = route(importBansRoute, async ({ context, caller: { venueId, guardId }, query, body }) => {
-  const { timeZone } = await readVenueRow(context.db, venueId)
-  const today = localDate(calendarFor(timeZone, context.now()), context.now())
+const importBans = route(importBansRoute, async ({ context, caller, query, body }) => {
+  const { venueId, guardId } = caller
+  const today = localDate(venueCalendar(caller, context.now()), context.now())
   const list = await readBanList(body, {
     ...query,
     today,
@@ -93,9 +94,27 @@ const undoImport = route(undoImportRoute, ({ context, caller: { venueId, guardId
       .returning('id')
       .execute()
     if (removed.length === 0) throw new Refusal('not_found', 'There is no such import, or it has been undone')
-    await recordAudit(write, { guardId, action: 'bans.undoImport', recordId: id })
+    await recordAudit(write, { guardId, action: 'bans.undo_import', recordId: id })
     return { removedCount: removed.length }
   }),
 )
 
-export const banImport: Feature = { routes: [importBans, undoImport] }
+const listImports = route(banImportsRoute, async ({ context: { db }, caller: { venueId } }) => ({
+  items: await db
+    .selectFrom('bans')
+    .select((ban) => [
+      'importId as id',
+      'raisedBy as guardId',
+      'createdAt as at',
+      ban.fn.countAll<number>().as('banCount'),
+    ])
+    .where('venueId', '=', venueId)
+    .where('importId', 'is not', null)
+    .where('deletedAt', 'is', null)
+    .groupBy(['importId', 'raisedBy', 'createdAt'])
+    .orderBy('createdAt', 'desc')
+    .$narrowType<{ id: string }>()
+    .execute(),
+}))
+
+export const banImport: Feature = { routes: [importBans, listImports, undoImport] }

@@ -4,6 +4,7 @@ import { route } from '../../http/route'
 import { recordAudit } from '../audit/record-audit'
 import { writeVenue } from '../venue/write-venue'
 import { markAdmittedSince } from './admitted-while-banned'
+import { requireBan } from './queries'
 
 const MOVES = {
   approve: { from: 'pending', to: 'active' },
@@ -14,14 +15,7 @@ const MOVES = {
 export const decideBan = route(decideBanRoute, ({ context, caller, params: { id }, body: { decision, note } }) =>
   writeVenue(context, caller.venueId, async (write) => {
     const { db, venueId, now, version } = write
-    const ban = await db
-      .selectFrom('bans')
-      .select('status')
-      .where('id', '=', id)
-      .where('venueId', '=', venueId)
-      .where('deletedAt', 'is', null)
-      .executeTakeFirst()
-    if (!ban) throw new Refusal('not_found', 'There is no such ban')
+    const ban = await requireBan(db, venueId, id)
     if (decision === 'reject' && !note) throw new Refusal('invalid', 'Say why the request is rejected', 'note')
     const { from, to } = MOVES[decision]
     if (ban.status !== from) throw new Refusal('conflict', `Nothing was changed: it is already ${ban.status}`)

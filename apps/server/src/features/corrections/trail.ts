@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { type Correction, Refusal } from '@venue-door/protocol'
 import type { Db } from '../../db/tables'
+import { recordAudit } from '../audit/record-audit'
 import type { VenueWrite } from '../venue/write-venue'
 
 interface Edit<Row> {
@@ -15,9 +16,10 @@ const asText = (value: unknown): string | null => (value === null ? null : Strin
 
 /** Adds a step to a record's edit trail. The caller updates the record itself, in the same write. */
 export async function recordCorrection<Row extends { id: string }>(
-  { db, venueId, version, now }: VenueWrite,
+  write: VenueWrite,
   { before, after, correctedBy, reason }: Edit<Row>,
-): Promise<Correction> {
+): Promise<void> {
+  const { db, venueId, version, now } = write
   const changes = Object.entries(after)
     .filter(([, to]) => to !== undefined)
     .map(([field, to]) => ({ field, from: asText(before[field as keyof Row]), to: asText(to) }))
@@ -28,7 +30,7 @@ export async function recordCorrection<Row extends { id: string }>(
     .insertInto('corrections')
     .values({ ...correction, venueId, version, changes: JSON.stringify(changes) })
     .execute()
-  return correction
+  await recordAudit(write, { guardId: correctedBy, action: 'record.correct', recordId: before.id })
 }
 
 /** Oldest first. */

@@ -1,4 +1,5 @@
 import type { Guard } from '@venue-door/protocol'
+import type { Phone } from '@venue-door/protocol/routes/devices'
 import { MINUTE_MS } from '@venue-door/rules'
 import { type Context, instantAfter } from '../../context'
 import type { Db } from '../../db/tables'
@@ -42,4 +43,16 @@ export async function notePull(
     .onConflict((conflict) => conflict.columns(['venueId', 'id']).doUpdateSet(seen))
     .execute()
   return true
+}
+
+export function listPhones(
+  db: Db,
+  venueId: string,
+): Promise<(Phone & { firstSeenAt: string; oldestUnsentAt: string | null })[]> {
+  return db
+    .selectFrom('devices')
+    .selectAll()
+    .where('venueId', '=', venueId)
+    .orderBy('lastPullAt', (order) => order.desc().nullsLast())
+    .execute()
 }

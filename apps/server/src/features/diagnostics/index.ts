@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto'
-import { reportErrorsRoute } from '@venue-door/protocol/routes/diagnostics'
+import { errorReportsRoute, reportErrorsRoute } from '@venue-door/protocol/routes/diagnostics'
 import { DAY_MS } from '@venue-door/rules'
 import { type Context, instantAfter } from '../../context'
 import { insertRows } from '../../db/insert-rows'
+import { readPage } from '../../db/paging'
 import type { Feature } from '../../feature'
 import { route } from '../../http/route'
 
@@ -20,6 +21,12 @@ export const diagnostics: Feature = {
       await insertRows(context.db, { errorReports })
       return { received: reports.length }
     }),
+    route(errorReportsRoute, ({ context: { db }, caller: { venueId }, query: { cursor } }) =>
+      readPage(db.selectFrom('errorReports').selectAll().where('venueId', '=', venueId), {
+        by: ['receivedAt', 'id'],
+        cursor,
+      }),
+    ),
   ],
   jobs: [{ name: 'diagnostics.forget-old-reports', everyMs: DAY_MS, run: forgetOldReports }],
 }

@@ -1,4 +1,4 @@
-import { newIncident, newIncidentAddition, Refusal } from '@venue-door/protocol'
+import { involvedIn, newIncident, newIncidentAddition, Refusal } from '@venue-door/protocol'
 import { insertRows } from '../../db/insert-rows'
 import type { Feature } from '../../feature'
 import { pendingPhotoRows } from '../photos/rows'
@@ -31,7 +31,7 @@ async function addTo(
     .executeTakeFirst()
   if (!incident) throw new Refusal('not_found', 'The server has no such incident')
   if (command.type === 'incident.signOff') {
-    const isInvolved = [incident.guardId, ...incident.involvedGuardIds].includes(origin.guardId)
+    const isInvolved = involvedIn(incident).includes(origin.guardId)
     if (!isInvolved || origin.marks.includes('sent_on_behalf')) {
       throw new Refusal('forbidden', 'Only a guard who was involved can sign off, from their own account')
     }

@@ -32,8 +32,8 @@ export async function storeUpload(context: Context, path: string, bytes: Uint8Ar
 
 /**
  * Stores a photo that the server itself keeps, such as a selfie, and returns its path. Call it before the venue write
- * that names the path: image work is slow, and must not hold the venue's lock. Should that write fail, the row left
- * here lets retention find the file.
+ * that names the path: image work is slow, and must not hold the venue's lock. The row comes before the file, so
+ * retention finds the file whatever fails afterwards.
  */
 export async function storeServerPhoto(
   context: Context,
@@ -42,13 +42,11 @@ export async function storeServerPhoto(
 ): Promise<string> {
   const { venueId, kind, recordId } = address
   const path = photoPath(address)
-  await writePhotoFile(context, path, bytes)
-  const stored = { status: 'stored', createdAt: context.now() } as const
   await context.db
     .insertInto('photos')
-    .values({ ...stored, path, venueId, kind, recordId, guardId })
-    .onConflict((conflict) => conflict.column('path').doUpdateSet(stored))
+    .values({ path, venueId, kind, recordId, guardId, status: 'stored', createdAt: context.now() })
     .execute()
+  await writePhotoFile(context, path, bytes)
   return path
 }
 

@@ -1,5 +1,5 @@
 import { Id } from '@venue-door/protocol'
-import { COLLECTION_NAMES, type CollectionName, type Pull } from '@venue-door/protocol/routes/sync'
+import { COLLECTION_NAMES, type CollectionName, type Pull, REPORT_NIGHTS } from '@venue-door/protocol/routes/sync'
 import { addDays, nightStart, tradingNight } from '@venue-door/rules'
 import { z } from 'zod'
 import type { Context } from '../../context'
@@ -24,8 +24,6 @@ const SOURCES: { [Name in CollectionName]: PullSource<Name> } = {
   inspections: inspectionSource,
   incidents: incidentSource,
 }
-
-const REPORT_NIGHTS = 90
 
 /** Each collection has been sent up to `point`, except those that a full page cut short. */
 const Cursor = z.object({

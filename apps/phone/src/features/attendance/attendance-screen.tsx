@@ -1,0 +1,146 @@
+import { askSupervisorRoute } from '@venue-door/protocol/routes/attendance'
+import { type ReactNode, useCallback, useEffect, useEffectEvent, useState } from 'react'
+import { View } from 'react-native'
+import { useGo } from '../../navigation/routes'
+import { system } from '../../platform/system'
+import { toasts } from '../../platform/toasts'
+import { useClient, useClientState, useIsSupervisor, useMe } from '../../session/client'
+import { useAction } from '../../session/use-action'
+import { Banner, Button } from '../../ui/controls'
+import { DialogButton } from '../../ui/dialog'
+import { Screen, Scroll } from '../../ui/screen'
+import { Text } from '../../ui/text'
+import { ConfirmShiftDialog } from '../shifts/confirm-shift-dialog'
+import { Enrolment } from './enrolment'
+import { FaceCheck } from './face-check'
+
+function Notice({ title, detail, children }: { title: string; detail: string; children: ReactNode }): ReactNode {
+  return (
+    <Scroll>
+      <Text kind="title">{title}</Text>
+      <Text>{detail}</Text>
+      {children}
+    </Scroll>
+  )
+}
+
+/** Leaves as soon as the guard's duty changes, whether by their face or by a supervisor. */
+function useLeaveWhenClocked(): boolean {
+  const go = useGo()
+  const { onDuty } = useMe()
+  const [wasOnDuty] = useState(onDuty)
+  const leave = useEffectEvent(() => {
+    toasts.show(onDuty ? 'Clocked on' : 'Clocked off')
+    go.back?.()
+  })
+  useEffect(() => {
+    if (onDuty !== wasOnDuty) leave()
+  }, [onDuty, wasOnDuty])
+  return wasOnDuty
+}
+
+export function AttendanceScreen(): ReactNode {
+  const client = useClient()
+  const go = useGo()
+  const me = useMe()
+  const isSupervisor = useIsSupervisor()
+  const isClockingOff = useLeaveWhenClocked()
+  const isCutOff = useClientState(
+    ({ sync, session }) =>
+      !['online', 'connecting'].includes(sync.connection) ||
+      (session.status === 'signed-in' && session.mode !== 'full'),
+  )
+  const [cameraStatus, setCameraStatus] = useState<'ready' | 'denied'>()
+  const [wantsFace, setWantsFace] = useState(false)
+  const onCameraDenied = useCallback(() => setCameraStatus('denied'), [])
+  const { run, isBusy, error } = useAction()
+
+  const wayOut = !isClockingOff && (
+    <Button label="Continue without clocking on" isDoorSize onPress={() => go.back?.()} />
+  )
+  const ask = (): Promise<void> =>
+    run(() => client.call(askSupervisorRoute, { body: {} }).then(() => setWantsFace(false)))
+  const askButton = <Button label="Ask supervisor" tone="sign" isDoorSize disabled={isBusy} onPress={ask} />
+  const faceButton = <Button label="Use the face check" onPress={() => setWantsFace(true)} />
+  const isEnrolled = me.faceRefPaths.length > 0
+  const isEnrolling = !isEnrolled && (wantsFace || (me.faceConsent !== 'declined' && !me.askedSupervisorAt))
+
+  function body(): ReactNode {
+    if (isCutOff) {
+      return (
+        <Notice
+          title="Attendance needs a connection"
+          detail="The door works without one. Entries that you log before clocking on are marked."
+        >
+          {wayOut}
+          <Button label="Try again" onPress={() => run(client.syncNow)} />
+        </Notice>
+      )
+    }
+    if (me.askedSupervisorAt && !wantsFace) {
+      return (
+        <Notice
+          title="Waiting for a supervisor"
+          detail="Your request is in their Guard Portal. It counts from when you asked."
+        >
+          {isSupervisor && (
+            <DialogButton label="Confirm it yourself">
+              {(close) => <ConfirmShiftDialog guard={me} onClose={close} />}
+            </DialogButton>
+          )}
+          {wayOut}
+          {faceButton}
+        </Notice>
+      )
+    }
+    if (cameraStatus === 'denied') {
+      const where = system.openSettings
+        ? "the phone's settings"
+        : "the browser's settings for this site, behind the icon beside its address"
+      return (
+        <Notice
+          title="The camera is not available"
+          detail={`Attendance compares your face with your enrolled photos, so it needs the front camera. Allow it in ${where}.`}
+        >
+          {system.openSettings && <Button label="Open settings" onPress={system.openSettings} />}
+          <Button label="Try again" onPress={() => setCameraStatus(undefined)} />
+          {askButton}
+          {wayOut}
+        </Notice>
+      )
+    }
+    if (isEnrolled) return <FaceCheck onCameraDenied={onCameraDenied} askButton={askButton} wayOut={wayOut} />
+    if (isEnrolling)
+      return (
+        <Enrolment
+          cameraStatus={cameraStatus}
+          onCameraStatus={setCameraStatus}
+          onDeclined={() => setWantsFace(false)}
+          wayOut={wayOut}
+        />
+      )
+    return (
+      <Notice title="A supervisor confirms your shifts" detail="You have declined the face check.">
+        {askButton}
+        {faceButton}
+      </Notice>
+    )
+  }
+
+  // Supervisors also sign in at a desk, where they are not starting a shift.
+  const mayGoBack = isClockingOff || isSupervisor
+  return (
+    <Screen
+      title={isEnrolling ? 'Face Enrolment' : `Clock ${isClockingOff ? 'off' : 'on'}`}
+      onBack={mayGoBack ? undefined : null}
+    >
+      {body()}
+      <Banner tone="stop">{error}</Banner>
+      {!mayGoBack && (
+        <View style={{ paddingHorizontal: 12, paddingBottom: 12 }}>
+          <Button label="Sign out" onPress={() => run(client.signOut)} />
+        </View>
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,104 @@
+import { type ReactNode, useEffect, useState } from 'react'
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+import { useAction } from '../session/use-action'
+import { Banner, Button } from './controls'
+import { Text } from './text'
+import { colors, layout } from './theme'
+
+const DOUBLE_TAP_MS = 400
+
+/** Takes no taps at first: they would be the second half of a double tap meant for what was there before. */
+export function AfterDoubleTap({ children }: { children: ReactNode }): ReactNode {
+  const [isArmed, setIsArmed] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(() => setIsArmed(true), DOUBLE_TAP_MS)
+    return () => clearTimeout(timer)
+  }, [])
+  return (
+    <View>
+      {children}
+      {!isArmed && <View style={{ position: 'absolute', inset: 0 }} />}
+    </View>
+  )
+}
+
+interface DialogProps {
+  title: string
+  closeLabel?: string
+  onClose(): void
+  children: ReactNode
+}
+
+export function Dialog({ title, closeLabel = 'Go back', onClose, children }: DialogProps): ReactNode {
+  const sheet = { flexGrow: 0, maxWidth: 520, backgroundColor: colors.ground, borderWidth: 1, borderColor: colors.rule }
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onClose}>
+      <SafeAreaView style={[layout.fill, { backgroundColor: colors.scrim }]}>
+        <KeyboardAvoidingView behavior="padding" style={[layout.fill, { justifyContent: 'center' }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" style={[layout.column, sheet]}>
+            <AfterDoubleTap>
+              <View style={layout.stack}>
+                <Text role="heading" kind="title">
+                  {title}
+                </Text>
+                {children}
+                <Button label={closeLabel} isDoorSize onPress={onClose} />
+              </View>
+            </AfterDoubleTap>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </SafeAreaView>
+    </Modal>
+  )
+}
+
+interface ConfirmProps {
+  title: string
+  detail: string
+  action: string
+  onConfirm(): Promise<unknown>
+}
+
+export function ConfirmDialog({
+  title,
+  detail,
+  action,
+  onConfirm,
+  onClose,
+}: ConfirmProps & { onClose(): void }): ReactNode {
+  const { run, isBusy, error } = useAction()
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Text>{detail}</Text>
+      <Banner tone="stop">{error}</Banner>
+      <Button
+        label={action}
+        tone="stop"
+        isDoorSize
+        disabled={isBusy}
+        onPress={() => run(() => onConfirm().then(onClose))}
+      />
+    </Dialog>
+  )
+}
+
+type OpenerProps = Omit<Parameters<typeof Button>[0], 'onPress'>
+
+/** A button, and the dialog that it opens. */
+export function DialogButton({
+  children,
+  ...button
+}: OpenerProps & { children(close: () => void): ReactNode }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false)
+  return (
+    <>
+      <Button {...button} onPress={() => setIsOpen(true)} />
+      {isOpen && children(() => setIsOpen(false))}
+    </>
+  )
+}
+
+export function ConfirmButton({ label, ...confirm }: ConfirmProps & { label: string }): ReactNode {
+  return <DialogButton label={label}>{(close) => <ConfirmDialog {...confirm} onClose={close} />}</DialogButton>
+}
