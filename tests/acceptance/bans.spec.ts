@@ -72,6 +72,7 @@ test('a warning is raised offline from an entry, asks before losing what was typ
   await door.tap('Back')
   await door.tap('Keep editing')
   await door.tap('Submit')
+  await door.see('Warning saved')
   await door.tap('Back')
   await door.context.setOffline(false)
   const raised = {

@@ -10,9 +10,9 @@ const MAX_FRAMES = 10
 const SAME_FAULT_EVERY_MS = HOUR_MS
 const FRAME = /(?:^\s+at .*|@.*):(\d{1,8}):(\d{1,8})\)?$/
 
-/** A stack begins with the message, which can hold anything, so that is cut out before numbers are read. */
-function framesOf({ stack = '', message }: Error): ErrorReport['frames'] {
-  const lines = (message ? stack.replace(message, '') : stack).split('\n')
+/** A stack begins with the name and the message, which can hold anything, so those are cut out before numbers are read. */
+function framesOf({ stack = '', name, message }: Error): ErrorReport['frames'] {
+  const lines = stack.replace(name, '').replace(message, '').split('\n')
   const positions = lines.map((line) => FRAME.exec(line)).filter((match) => match !== null)
   return positions.slice(0, MAX_FRAMES).map(([, line, column]) => ({ line: Number(line), column: Number(column) }))
 }

@@ -2,34 +2,60 @@ import { reviewRoute } from '@venue-door/protocol/routes/review'
 import { formatNight } from '@venue-door/rules'
 import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import type { ReactNode } from 'react'
-import { ScrollView } from 'react-native'
+import { Pressable, ScrollView, View } from 'react-native'
 import { useGo } from '../../navigation/routes'
 import { useClient, useClientState, useIsSupervisor, useMe, useView } from '../../session/client'
 import { useRemote } from '../../session/use-remote'
 import { Button, Row } from '../../ui/controls'
 import { Screen } from '../../ui/screen'
 import { Text } from '../../ui/text'
-import { colors } from '../../ui/theme'
+import { colors, layout } from '../../ui/theme'
 import { concernsAbout } from '../guards/concerns'
 import { awaitsSignOff } from '../incidents/sign-off'
 import { Counter } from './counter'
 import { StatusBanners } from './status-banners'
 
-function Tile({
-  count,
-  ...row
-}: {
+interface TileProps {
   title: string
   detail?: string
   count: number | string
   onPress(): void
-}): ReactNode {
-  const numeral = (
+}
+
+function Numeral({ count }: Pick<TileProps, 'count'>): ReactNode {
+  return (
     <Text kind="numeral" color={colors.sign} style={{ fontSize: 40, lineHeight: 44 }}>
       {count}
     </Text>
   )
-  return <Row {...row} end={numeral} />
+}
+
+function Tile({ count, ...row }: TileProps): ReactNode {
+  return <Row {...row} end={<Numeral count={count} />} />
+}
+
+/** The four figures that a guard reads at a glance. */
+function Board({ title, detail, count, onPress }: TileProps): ReactNode {
+  const cell = {
+    flexBasis: '50%',
+    flexGrow: 1,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRightWidth: 1,
+  } as const
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [cell, layout.ruled, pressed && { backgroundColor: colors.raised }]}
+    >
+      <Text>{title}</Text>
+      <View style={[layout.wrap, { alignItems: 'baseline', rowGap: 0 }]}>
+        <Numeral count={count} />
+        {detail && <Text kind="quiet">{detail}</Text>}
+      </View>
+    </Pressable>
+  )
 }
 
 function SupervisorRows(): ReactNode {
@@ -69,19 +95,25 @@ export function DashboardScreen(): ReactNode {
         {isSupervisor && venue.restoredAt && (
           <Row title="A backup was restored" detail="See what was lost" onPress={() => go.to('Backups')} />
         )}
-        <Tile
-          title="Today's entries"
-          detail={formatNight(night)}
-          count={counts.entries}
-          onPress={() => go.toTab('Entry Log')}
-        />
-        <Tile title="Inside now" count={venue.occupancy} onPress={() => go.to('Inside now')} />
-        <Tile title="Active bans" count={counts.activeBans} onPress={() => go.toTab('Bans', { segment: 'Active' })} />
-        <Tile
-          title="Pending ban requests"
-          count={counts.pendingBans}
-          onPress={() => go.toTab('Bans', { segment: 'Pending' })}
-        />
+        <View style={[layout.wrap, { gap: 0 }]}>
+          <Board
+            title="Today's entries"
+            detail={formatNight(night)}
+            count={counts.entries}
+            onPress={() => go.toTab('Entry Log')}
+          />
+          <Board title="Inside now" count={venue.occupancy} onPress={() => go.to('Inside now')} />
+          <Board
+            title="Active bans"
+            count={counts.activeBans}
+            onPress={() => go.toTab('Bans', { segment: 'Active' })}
+          />
+          <Board
+            title="Pending ban requests"
+            count={counts.pendingBans}
+            onPress={() => go.toTab('Bans', { segment: 'Pending' })}
+          />
+        </View>
         <Tile
           title="Guard Portal"
           detail={concernCount > 0 ? `${concernCount} to look at` : 'On duty now'}

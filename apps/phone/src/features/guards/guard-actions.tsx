@@ -22,7 +22,7 @@ export function GuardActions({ guard }: { guard: Guard }): ReactNode {
   const client = useClient()
   const go = useGo()
   const [code, setCode] = useState<PasswordCode | null>(null)
-  const { run, error } = useAction()
+  const { run, isBusy, error } = useAction()
   const { id, displayName, active, onDuty, askedSupervisorAt } = guard
   const params = { id }
   const setActive = (isActive: boolean): Promise<Guard> =>
@@ -39,7 +39,11 @@ export function GuardActions({ guard }: { guard: Guard }): ReactNode {
           </DialogButton>
         )}
         {askedSupervisorAt && (
-          <Button label="Decline" onPress={() => run(() => client.call(declineRequestRoute, { params }))} />
+          <Button
+            label="Decline"
+            disabled={isBusy}
+            onPress={() => run(() => client.call(declineRequestRoute, { params }))}
+          />
         )}
         <Button label="Edit" onPress={() => go.to('Guard form', { id })} />
         {active && (
@@ -66,7 +70,7 @@ export function GuardActions({ guard }: { guard: Guard }): ReactNode {
             onConfirm={() => setActive(false)}
           />
         ) : (
-          <Button label="Enable" onPress={() => run(() => setActive(true))} />
+          <Button label="Enable" disabled={isBusy} onPress={() => run(() => setActive(true))} />
         )}
       </View>
       <Banner tone="stop">{error}</Banner>

@@ -12,8 +12,8 @@ import { concernsAbout } from './concerns'
 
 export function describeDuty(calendar: Calendar, { onDuty, lastShiftEventAt, lastMatchScore }: Guard): string {
   if (!lastShiftEventAt) return 'No shifts yet'
-  const match = lastMatchScore ? `match ${lastMatchScore}` : 'confirmed by a supervisor'
-  return `Clocked ${onDuty ? 'on' : 'off'} ${formatInstant(calendar, lastShiftEventAt)} · ${match}`
+  const match = lastMatchScore ? `Face match ${lastMatchScore}` : 'Confirmed by a supervisor'
+  return `Clocked ${onDuty ? 'on' : 'off'} ${formatInstant(calendar, lastShiftEventAt)}\n${match}`
 }
 
 const rank = ({ askedSupervisorAt, onDuty, active }: Guard): number =>

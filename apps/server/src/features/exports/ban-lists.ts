@@ -36,7 +36,7 @@ export function importableBans(scope: ExportScope): Table {
 
 export function printableBans(scope: ExportScope): Document {
   const table = tableOf('Active bans, by name', activeBans(scope, ['ban']), [
-    ['Photo', 2, ({ patronPhotoPath }) => scope.photo(patronPhotoPath)],
+    ['Photo', 2, ({ patronPhotoPath }) => scope.photo(patronPhotoPath, 'thumbnail')],
     ['Name', 4, ({ patronName }) => patronName],
     ['Born', 2, ({ patronDob }) => patronDob && formatShortDate(patronDob)],
     ['ID number', 2, ({ idNumber }) => idNumber],

@@ -9,12 +9,11 @@ import { selectEntries } from '../entries/queries'
 import { ENTRY_ORDER } from './registers'
 import type { ExportScope } from './scope'
 
-async function unsyncedPhones({ db, venueId, calendar, now, nameOf }: ExportScope, toAt: string): Promise<string> {
+async function unsyncedPhones({ db, venueId, calendar, nameOf }: ExportScope, toAt: string): Promise<string> {
   const behind = (await listPhones(db, venueId)).filter(
     ({ firstSeenAt, lastPullAt, oldestUnsentAt }) =>
       firstSeenAt <= toAt && (!lastPullAt || lastPullAt < toAt || (oldestUnsentAt !== null && oldestUnsentAt <= toAt)),
   )
-  if (toAt > now) return 'The window is not over yet, so more people may still be admitted in it.'
   if (behind.length === 0) return 'Every phone had synced since the end of the window.'
   const lines = behind.map((phone) => {
     const synced = phone.lastPullAt ? `last synced ${formatInstant(calendar, phone.lastPullAt)}` : 'never synced'
@@ -50,6 +49,7 @@ export async function policeExport(scope: ExportScope, requestId: string): Promi
     `Requested by ${request.requester}. Reference ${request.reference}. Recorded by ${nameOf(request.placedBy)}.`,
     `Admitted from ${formatInstant(calendar, fromAt)} to ${formatInstant(calendar, toAt)}.`,
     'Exits are anonymous, so this does not show who was inside at any time. People counted in without a check are not named. Details read from a QR code are unverified.',
+    ...(toAt > scope.now ? ['The window is not over yet, so more people may still be admitted in it.'] : []),
     await unsyncedPhones(scope, toAt),
   ]
   return { title: 'Police request', subtitle: scope.subtitle, notes, tables: [table] }

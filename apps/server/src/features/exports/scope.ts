@@ -1,3 +1,4 @@
+import type { PhotoSize } from '@venue-door/protocol/routes/photos'
 import { formatInstant, localDate, localTime } from '@venue-door/rules'
 import type { Context } from '../../context'
 import type { VenueRow } from '../../db/tables/venues'
@@ -14,7 +15,8 @@ export interface ExportScope extends ReportScope {
   nameOf(guardId: string): string
   /** `2026-07-20 22:14` on the venue's clocks, which sorts, and which spreadsheets read as a time. */
   time(instant: string): string
-  photo(path: string | null | undefined): Cell
+  /** At full size unless told otherwise, so that a reader can zoom in. */
+  photo(path: string | null, size?: PhotoSize): Cell
 }
 
 export async function exportScope(context: Context, venueId: string): Promise<ExportScope> {
@@ -33,6 +35,6 @@ export async function exportScope(context: Context, venueId: string): Promise<Ex
     subtitle: `${venue.name}, ${venue.state} · made ${formatInstant(calendar, now)} (${venue.timeZone})`,
     nameOf: (guardId) => names.get(guardId) ?? 'Unknown guard',
     time: (instant) => `${localDate(calendar, instant)} ${localTime(calendar, instant)}`,
-    photo: (path) => ({ loadPhoto: async () => (path ? readPhotoFile(context, path, 'thumbnail') : null) }),
+    photo: (path, size) => ({ loadPhoto: async () => (path ? readPhotoFile(context, path, size) : null) }),
   }
 }
