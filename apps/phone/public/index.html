@@ -6,6 +6,7 @@
     <meta name="theme-color" content="#0b0c0e" />
     <title>Venue Door</title>
     <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <link rel="manifest" href="/manifest.json" />
     <style>
       html, body, #root { height: 100%; margin: 0; background: #0b0c0e; color-scheme: dark; }

@@ -1,11 +1,26 @@
-import { getRandomBytes } from 'expo-crypto'
+import { getRandomBytesAsync } from 'expo-crypto'
+import { File, Paths } from 'expo-file-system'
 import * as SecureStore from 'expo-secure-store'
 import { openDatabaseAsync } from 'expo-sqlite'
 import { getUniqueId } from 'react-native-device-info'
+import { sweepTemporaryPhotos } from '../camera/still'
 import type { Device } from './types'
 
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
 const KEY_NAME = 'database-key'
+const DATABASE_NAME = 'door.db'
+
+async function createDatabaseKey(): Promise<string> {
+  // A database whose key the system has lost can never be read, and would stop every start.
+  for (const suffix of ['', '-wal', '-shm']) {
+    const file = new File(Paths.document, 'SQLite', DATABASE_NAME + suffix)
+    if (file.exists) file.delete()
+  }
+  // The synchronous getRandomBytes can fall back to Math.random in a development build.
+  const key = Array.from(await getRandomBytesAsync(32), (byte) => byte.toString(16).padStart(2, '0')).join('')
+  await device.secrets.set(KEY_NAME, key)
+  return key
+}
 
 export const device: Device = {
   secrets: {
@@ -14,13 +29,20 @@ export const device: Device = {
     remove: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN),
   },
   async openDatabase() {
-    let key = await device.secrets.get(KEY_NAME)
-    if (!key) {
-      key = Array.from(getRandomBytes(32), (byte) => byte.toString(16).padStart(2, '0')).join('')
-      await device.secrets.set(KEY_NAME, key)
+    sweepTemporaryPhotos()
+    const key = (await device.secrets.get(KEY_NAME)) ?? (await createDatabaseKey())
+    const database = await openDatabaseAsync(DATABASE_NAME)
+    try {
+      await database.execAsync(`PRAGMA key = "x'${key}'"`)
+      // Plain SQLite, as in Expo Go, ignores the key without a word.
+      if (!(await database.getFirstAsync('PRAGMA cipher_version'))) {
+        throw new Error('This build of the app cannot encrypt its records. Install a build made with SQLCipher.')
+      }
+      await database.execAsync('PRAGMA journal_mode = WAL')
+    } catch (error) {
+      await database.closeAsync()
+      throw error
     }
-    const database = await openDatabaseAsync('door.db')
-    await database.execAsync(`PRAGMA key = "x'${key}'"; PRAGMA journal_mode = WAL`)
     return database
   },
   id: getUniqueId,

@@ -1,25 +1,27 @@
 import BarcodeScanning from '@react-native-ml-kit/barcode-scanning'
 import TextRecognition from '@react-native-ml-kit/text-recognition'
 import { fuller, hasEssentials, type IdReading, type ReadOptions, readCode, readPrint } from '@venue-door/id-reader'
-import { File } from 'expo-file-system'
-import { ImageManipulator } from 'expo-image-manipulator'
+import { withEditedCopy } from '../camera/still'
 import { levelLines } from './ml-kit-lines'
 import type { IdReader, ReaderStatus } from './types'
 
 /** ML Kit's models are part of the app, so there is nothing to wait for. */
 const READY: ReaderStatus = { state: 'ready' }
 const RETRY_DEGREES = [90, 270, 180]
+const TURNED_QUALITY = 0.9
 
 async function readText(uri: string, options: ReadOptions): Promise<IdReading> {
   const { blocks } = await TextRecognition.recognize(uri)
   return readPrint(levelLines(blocks.flatMap((block) => block.lines)), options)
 }
 
-async function readTurned(uri: string, degrees: number, options: ReadOptions): Promise<IdReading> {
-  const image = await ImageManipulator.manipulate(uri).rotate(degrees).renderAsync()
-  const turned = await image.saveAsync({ compress: 0.9 }).finally(() => image.release())
-  // The copy lies outside the encrypted store, so it must not outlive the reading.
-  return readText(turned.uri, options).finally(() => new File(turned.uri).delete())
+function readTurned(uri: string, degrees: number, options: ReadOptions): Promise<IdReading> {
+  return withEditedCopy(
+    uri,
+    (photo) => photo.rotate(degrees),
+    TURNED_QUALITY,
+    (copy) => readText(copy.uri, options),
+  )
 }
 
 export const idReader: IdReader = {
@@ -32,13 +34,14 @@ export const idReader: IdReader = {
     const fromCode = codes
       .map(({ value }) => readCode(value ?? '', options))
       .find((found) => found && hasEssentials(found))
-    // Anyone can make a QR, so one stuck on a card must not speak over the card's own print.
-    if (fromCode && (fromCode.source === 'barcode' || !upright.fields.dob)) return { reading: fromCode, quality: 'ok' }
+    if (fromCode?.source === 'barcode') return { reading: fromCode, quality: 'ok' }
     let reading = upright
     for (const degrees of RETRY_DEGREES) {
       if (reading.fields.dob || reading.fields.idNumber) break
       reading = fuller(reading, await readTurned(uri, degrees, options))
     }
+    // Anyone can make a QR, so one stuck on a card must not speak over the card's own print, whichever way up it is.
+    if (fromCode && !reading.fields.dob) reading = fromCode
     // ML Kit gives no pixels and no confidence to judge the light or the focus by.
     return { reading, quality: 'ok' }
   },

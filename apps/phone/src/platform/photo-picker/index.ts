@@ -4,7 +4,7 @@ import type { PickPhoto } from './types'
 
 export const pickPhoto: PickPhoto = async () => {
   const { assets, errorCode } = await launchCamera({ mediaType: 'photo', saveToPhotos: false })
-  const { uri, width, height } = assets?.[0] ?? {}
-  if (uri && width && height) return stillFromFile(uri, width, height)
+  const { uri, width = 0, height = 0 } = assets?.[0] ?? {}
+  if (uri) return stillFromFile(uri, width, height)
   return errorCode ? 'refused' : 'cancelled'
 }

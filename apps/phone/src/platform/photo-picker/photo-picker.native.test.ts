@@ -1,0 +1,33 @@
+import { launchCamera } from 'react-native-image-picker'
+import { filesLeft, putFile } from '../../../test/files'
+import type { Still } from '../camera/types'
+import { pickPhoto } from './index'
+
+jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn() }))
+const camera = jest.mocked(launchCamera)
+
+test('a photo is kept out of the gallery, and is gone once released', async () => {
+  camera.mockResolvedValue({ assets: [{ uri: putFile('tmp/a.jpg'), width: 3_000, height: 4_000 }] })
+  const still = (await pickPhoto()) as Still
+  expect(camera).toHaveBeenLastCalledWith({ mediaType: 'photo', saveToPhotos: false })
+  expect(String.fromCharCode(...still.jpeg)).toBe('jpeg 960 wide')
+  still.release()
+  expect(filesLeft()).toEqual([])
+})
+
+test.each([
+  [{ didCancel: true }, 'cancelled'],
+  [{ errorCode: 'permission' }, 'refused'],
+  // Android's answer when the camera permission is denied.
+  [{ errorCode: 'others' }, 'refused'],
+  [{ errorCode: 'camera_unavailable' }, 'refused'],
+] as const)('%j is %s', async (response, result) => {
+  camera.mockResolvedValue(response)
+  expect(await pickPhoto()).toBe(result)
+})
+
+test('a photo that cannot be measured is an error, and is deleted', async () => {
+  camera.mockResolvedValue({ assets: [{ uri: putFile('tmp/a.jpg'), width: 0, height: 0 }] })
+  await expect(pickPhoto()).rejects.toThrow('Try again')
+  expect(filesLeft()).toEqual([])
+})
