@@ -12,6 +12,11 @@ module.exports = {
         { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
       ],
     },
+    // React Native, Expo and mrz ship source that Jest cannot load as it is.
+    transformIgnorePatterns: [
+      '/node_modules/(?!@?react-native|@?expo|mrz/)',
+      '/node_modules/@react-native/babel-preset/',
+    ],
     testMatch: ['<rootDir>/src/**/*.native.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   })),
