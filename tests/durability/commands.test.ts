@@ -104,3 +104,11 @@ test("the demo leaves DATABASE_URL alone, and HTTPS works from the built-in auth
   const own = await serve(dataDir, ['--cert', certFile, '--key', keyFile, '--host', '127.0.0.1'])
   expect(await healthOverHttps(own.url, issuer.cert)).toBe(200)
 })
+
+test('a backup folder that cannot be written to is reported at the start, and the door opens all the same', async () => {
+  const file = newPath()
+  await writeFile(file, '')
+  const server = await serve(newPath(), ['--backups', join(file, 'backups')])
+  expect(server.output()).toContain('No nightly backup can be made')
+  expect((await fetch(`${server.url}/health`)).status).toBe(200)
+})

@@ -11,6 +11,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest'
 import { DEMO_SUPERVISOR } from '../../apps/server/src/demo'
 import { SAMPLES_PATH } from '../../apps/server/src/demo/samples-page'
 import { call } from '../../apps/server/test/cli'
+import { version } from '../../package.json'
 
 const ROOT = join(import.meta.dirname, '../..')
 const PASSWORD = 'a made-up password'
@@ -93,4 +94,8 @@ test("the demo's supervisor signs in, and the sample IDs are drawn", async () =>
 test('its other commands reach the running server', async () => {
   await run(home, 'npx', '--no', 'venue-door', 'backup', 'demo.age', '--data', 'data-demo')
   expect(readdirSync(home)).toContain('demo.age')
+})
+
+test('it knows its version', async () => {
+  expect(await run(home, 'npx', '--no', '--', 'venue-door', '--version')).toBe(`${version}\n`)
 })

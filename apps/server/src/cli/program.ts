@@ -1,4 +1,5 @@
 import { Command, InvalidArgumentError, Option } from 'commander'
+import { version } from '../../../../package.json'
 import { DEFAULT_BACKUPS } from '../features/backups/nightly'
 import { addVenue, resetPassword } from './accounts'
 import { backup, newRecoveryKey, restore } from './backups'
@@ -19,7 +20,9 @@ function origin(text: string): string {
 }
 
 export function createProgram(): Command {
-  const program = new Command('venue-door').description("ID checks, bans, occupancy and registers for a venue's door")
+  const program = new Command('venue-door')
+    .description("ID checks, bans, occupancy and registers for a venue's door")
+    .version(version)
   const command = (usage: string, description: string): Command =>
     program
       .command(usage)

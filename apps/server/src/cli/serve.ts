@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto'
 import { existsSync } from 'node:fs'
+import { access, constants, mkdir } from 'node:fs/promises'
 import { type AddressInfo, isIPv6 } from 'node:net'
 import { resolve } from 'node:path'
 import { fileURLToPath } from 'node:url'
@@ -67,6 +68,19 @@ async function describeTrust({ name, pageUrl, fingerprint }: TrustServer): Promi
   ]
 }
 
+/** A warning and no refusal, since a missing backup disk must not shut the door. */
+async function checkBackupFolder(folder: string): Promise<string[]> {
+  try {
+    await mkdir(folder, { recursive: true })
+    await access(folder, constants.W_OK)
+    return []
+  } catch (error) {
+    return [
+      `No nightly backup can be made until this user can write to ${resolve(folder)}: ${(error as Error).message}`,
+    ]
+  }
+}
+
 async function startDemo({ app, context }: Awaited<ReturnType<typeof startServer>>): Promise<string> {
   const chosen = setting('DEMO_PASSWORD')
   const password = chosen ?? randomBytes(6).toString('hex')
@@ -117,6 +131,7 @@ async function start(options: ServeOptions, stops: (() => unknown)[]): Promise<s
     notes.push(...(await describeTrust(trust)))
   }
   if (url.startsWith('http:')) notes.push('Phones need HTTPS for their cameras. To connect them, start with --lan.')
+  if (options.backups && options.keepBackups > 0) notes.push(...(await checkBackupFolder(options.backups)))
   if (!webDir) notes.push('The web app is not built, so only the API is served.')
   if (await needsSetup(context)) notes.push(describeSetupLink(url, await createSetupToken(context)))
   return notes
