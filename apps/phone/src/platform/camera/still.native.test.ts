@@ -3,6 +3,7 @@ import { Platform } from 'react-native'
 import { filesLeft, putFile } from '../../../test/files'
 import { manipulator } from '../../../test/manipulator'
 import { stillFromFile, sweepTemporaryPhotos } from './still'
+import { FRAME } from './types'
 
 test.each([
   [4_000, 3_000, 1_280],
@@ -48,4 +49,9 @@ test("the sweep takes each library's photos, and nothing else", () => {
   for (const path of ['cache/Camera/a.jpg', 'cache/ImageManipulator/b.jpg', picked, ...others]) putFile(path)
   sweepTemporaryPhotos()
   expect(filesLeft()).toEqual(others)
+})
+
+test('a frame for the face check is smaller', async () => {
+  const still = await stillFromFile(putFile('cache/Camera/a.jpg'), 4_000, 3_000, FRAME)
+  expect(String.fromCharCode(...still.jpeg)).toBe('jpeg 640 wide')
 })

@@ -52,15 +52,15 @@ export async function withEditedCopy<Result>(
 }
 
 /** Takes over the file at `uri`: it is deleted on `release`, or at once if this fails. */
-export async function stillFromFile(uri: string, width: number, height: number): Promise<Still> {
+export async function stillFromFile(uri: string, width: number, height: number, size = STORED_PHOTO): Promise<Still> {
   const release = (): void => discard(new File(uri))
-  const scale = Math.min(1, STORED_PHOTO.longSidePixels / Math.max(width, height))
+  const scale = Math.min(1, size.longSidePixels / Math.max(width, height))
   try {
     if (width <= 0 || height <= 0) throw new Error('The camera took no photo. Try again.')
     const jpeg = await withEditedCopy(
       uri,
       (photo) => photo.resize({ width: Math.round(width * scale) }),
-      STORED_PHOTO.quality,
+      size.quality,
       (copy) => copy.bytes(),
     )
     return { uri, width, height, jpeg, release }
