@@ -29,7 +29,7 @@ async function buildIfStale(name: string, source: string, make: (outDir: string)
 
 await buildIfStale('server', 'apps/server/src', (outdir) =>
   build({
-    entryPoints: ['apps/server/src/cli.ts'],
+    entryPoints: { cli: 'apps/server/src/cli.ts', 'face-worker': 'apps/server/src/faces/worker/face-worker.ts' },
     outdir,
     bundle: true,
     platform: 'node',
