@@ -1,5 +1,4 @@
 import { once } from 'node:events'
-import { createRequire } from 'node:module'
 import { Worker } from 'node:worker_threads'
 import type { FaceReading, FaceTrack } from './face-matcher'
 import type { Frame } from './frame'
@@ -15,10 +14,8 @@ const STUCK_AFTER_MS = 60_000
 function startWorker(): Worker {
   // No inherited flags, since a test runner's loaders do not work in a worker. The small nursery saves memory.
   const options = { execArgv: [], resourceLimits: { maxYoungGenerationSizeMb: 8 } }
-  if (!import.meta.url.endsWith('.ts')) return new Worker(new URL('face-worker.js', import.meta.url), options)
-  const loader = JSON.stringify(createRequire(import.meta.url).resolve('tsx/esm/api'))
-  const entry = JSON.stringify(new URL('worker/face-worker.ts', import.meta.url).href)
-  return new Worker(`require(${loader}).register(); import(${entry})`, { ...options, eval: true })
+  const entry = import.meta.url.endsWith('.ts') ? 'worker/from-source.mjs' : 'face-worker.js'
+  return new Worker(new URL(entry, import.meta.url), options)
 }
 
 /** The worker thread, started when needed and again after it fails. It takes one job at a time. */

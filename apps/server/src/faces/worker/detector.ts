@@ -13,7 +13,7 @@ const GRIDS = [
   { cells: 8, anchors: 6, logits: 'Identity_1', boxes: 'Identity_3' },
 ]
 
-/** BlazeFace. It gives a region for each likely face, largest first. */
+/** BlazeFace. It gives a region for each likely face, the most prominent first. */
 export function loadDetector(): (frame: Frame) => Region[] {
   const run = loadGraph(
     'blazeface',
@@ -42,6 +42,8 @@ export function loadDetector(): (frame: Frame) => Region[] {
     for (const { region } of found.sort((a, b) => b.logit - a.logit)) {
       if (faces.every((face) => distance(face, region) > Math.max(face.side, region.side) / 3)) faces.push(region)
     }
-    return faces.sort((a, b) => b.side - a.side)
+    // Between faces of a similar size, the one in the middle is the subject.
+    const prominence = (face: Region): number => face.side - distance(face, whole)
+    return faces.sort((a, b) => prominence(b) - prominence(a))
   }
 }
