@@ -16,7 +16,7 @@ export async function browserUser(page, server, account) {
     'request',
     (request) => /^http/.test(request.url()) && !request.url().startsWith(server.url) && faults.push(request.url()),
   )
-  await page.addInitScript(installCamera)
+  await page.addInitScript(installCamera, { width: 1280, height: 720 })
   // The last, since a dialog or a pane opens after whatever else has that name.
   const shown = (locator) => locator.filter({ visible: true }).last()
   const button = (name) => shown(page.getByRole('button', { name, exact: true }))

@@ -1,26 +1,32 @@
 /** Runs in the page: a camera that shows whatever the test holds up. */
-export function installCamera() {
-  const canvas = Object.assign(document.createElement('canvas'), { width: 1280, height: 720 })
-  const pen = canvas.getContext('2d')
-  let picture = null
-  function draw() {
-    pen.fillStyle = '#444'
-    pen.fillRect(0, 0, 1280, 720)
-    if (!picture) return
-    const scale = Math.min(1100 / picture.width, 620 / picture.height)
-    const [width, height] = [picture.width * scale, picture.height * scale]
-    pen.drawImage(picture, 640 - width / 2, 360 - height / 2, width, height)
+export function installCamera({ width, height }: { width: number; height: number }) {
+  const canvas = Object.assign(document.createElement('canvas'), { width, height })
+  const pen = canvas.getContext('2d') as CanvasRenderingContext2D
+  let picture: HTMLImageElement | null = null
+  /** A video keeps its last frame, so a few after each change are enough, and the page is otherwise left alone. */
+  async function draw() {
+    for (let frame = 0; frame < 3; frame++) {
+      pen.fillStyle = '#444'
+      pen.fillRect(0, 0, width, height)
+      if (picture) {
+        const scale = 0.86 * Math.min(width / picture.width, height / picture.height)
+        const [across, down] = [picture.width * scale, picture.height * scale]
+        pen.drawImage(picture, (width - across) / 2, (height - down) / 2, across, down)
+      }
+      await new Promise((resolve) => setTimeout(resolve, 100))
+    }
   }
-  setInterval(draw, 100)
-  window.holdUp = async (src) => {
+  async function holdUp(src: string) {
     const image = Object.assign(new Image(), { src })
     await image.decode()
     picture = image
-    // Lets the picture reach the video element.
-    await new Promise((resolve) => setTimeout(resolve, 400))
+    await draw()
   }
+  Object.assign(window, { holdUp })
   navigator.mediaDevices.getUserMedia = async () => {
-    if (window.isCameraDenied) throw new DOMException('Denied', 'NotAllowedError')
+    if (Reflect.get(window, 'isCameraDenied')) throw new DOMException('Denied', 'NotAllowedError')
     return canvas.captureStream()
   }
+  // Until it plays, a video may miss frames.
+  setInterval(() => [...document.querySelectorAll('video')].some(({ readyState }) => readyState < 2) && draw(), 50)
 }

@@ -10,6 +10,8 @@ import { browserUser } from './browser-user'
 export const SAMPLES = samplesOn(new Date().toISOString().slice(0, 10))
 export const DESK = { width: 1280, height: 800 }
 
+const withoutPrintReader = (context) => context.route('**/reader/photo.worker.js', (route) => route.abort())
+
 export const test = base.extend({
   server: [
     // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern.
@@ -30,7 +32,12 @@ export const test = base.extend({
     await use({ supervisor, guard, held: async (collection) => (await supervisor.pull()).changes[collection].rows })
   },
 
-  door: async ({ page, server, staff }, use) => {
+  /** Loading the print reader and filling the offline cache take seconds, so only the tests that need them do. */
+  loadsEverything: [false, { option: true }],
+  serviceWorkers: ({ loadsEverything }, use) => use(loadsEverything ? 'allow' : 'block'),
+
+  door: async ({ page, context, server, staff, loadsEverything }, use) => {
+    if (!loadsEverything) await withoutPrintReader(context)
     const user = await browserUser(page, server, staff.guard)
     await use({ ...user, ...staff, entries: async () => (await staff.supervisor.call(entriesRoute)).items })
     expect(user.faults).toEqual([])
@@ -39,8 +46,7 @@ export const test = base.extend({
   /** Already signed in. */
   office: async ({ browser, server, staff }, use) => {
     const context = await browser.newContext({ serviceWorkers: 'block' })
-    // The office reads no IDs, and loading the reader a second time slows every test on a small machine.
-    await context.route('**/reader/**', (route) => route.abort())
+    await withoutPrintReader(context)
     const user = await browserUser(await context.newPage(), server, staff.supervisor)
     await user.signIn()
     await user.see('Check Patron')

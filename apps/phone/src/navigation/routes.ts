@@ -7,7 +7,7 @@ export interface PatronSeed {
   dob?: string | null
   idNumber?: string
   /** Stored photos by path, or a check's own bytes. The face comes first, since a ban shows its first photo. */
-  photos?: (string | Uint8Array | null | undefined)[]
+  photos?: (string | Promise<Uint8Array> | null | undefined)[]
 }
 
 type None = Record<never, never>

@@ -29,7 +29,7 @@ export function PhotosField<Values extends FieldValues, Parsed>(field: InForm<Va
       const still = await pick()
       if (still === 'refused') throw new Error('The phone would not open that. Allow it in the settings.')
       if (still === 'cancelled') return
-      const { jpeg } = still
+      const jpeg = await still.jpeg
       onChange([...photos, new FormPhoto(() => jpeg)])
       still.release()
     })

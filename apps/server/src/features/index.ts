@@ -1,4 +1,4 @@
-import { fixedScoreMatcher } from '../faces/fixed-score-matcher'
+import { createRealMatcher } from '../faces/real-matcher'
 import type { Feature } from '../feature'
 import type { ServerOptions } from '../server'
 import { accounts } from './accounts'
@@ -27,7 +27,7 @@ import { venue } from './venue'
 export function createFeatures(options: ServerOptions): Feature[] {
   const features = [
     accounts(options.recoveryKey),
-    attendance(options.faceMatcher ?? fixedScoreMatcher(0)),
+    attendance(options.faceMatcher ?? createRealMatcher()),
     audit,
     backups(options.backups),
     bans,

@@ -20,6 +20,7 @@ import { DenyButton } from './deny-button'
 import { DetailsForm } from './details-form'
 import { checkMachine } from './machine'
 import { StorageWarning } from './storage-warning'
+import { useTorch } from './use-torch'
 import { VerificationCard } from './verification-card'
 import { Viewfinder } from './viewfinder'
 
@@ -35,7 +36,7 @@ export function CheckPatronScreen(): ReactNode {
   const camera = useRef<CameraHandle>(null)
   const lastCode = useRef({ text: '', seenMs: 0 })
   const [cameraStatus, setCameraStatus] = useState<'ready' | 'denied'>()
-  const [isTorchOn, setIsTorchOn] = useState(false)
+  const torch = useTorch()
   const { run, isBusy, error } = useAction()
   const isFocused = useContext(ShownContext)
   const isReadOnly = useIsReadOnly()
@@ -103,8 +104,7 @@ export function CheckPatronScreen(): ReactNode {
             {isFocused && !isDenied && (
               <Viewfinder
                 ref={camera}
-                isTorchOn={isTorchOn}
-                onTorch={() => setIsTorchOn(!isTorchOn)}
+                {...torch}
                 onStatus={setCameraStatus}
                 onCode={step === 'scan' ? onCode : undefined}
                 outline={step === 'scan' || step === 'idPhoto' || step === 'face' ? step : undefined}

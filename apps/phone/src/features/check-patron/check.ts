@@ -62,7 +62,7 @@ export function withoutDoubtfulDates(client: DoorClient, reading: IdReading): Id
 }
 
 /** Saves the entry, its count and its photos. With a `denyReason` it is a denial. */
-export function saveCheck(client: DoorClient, check: Check, denyReason: string | null): Promise<void> {
+export async function saveCheck(client: DoorClient, check: Check, denyReason: string | null): Promise<void> {
   const { localId, method, reading, idPhoto, facePhoto, startedAt } = check
   const asRead = detailsAsRead(reading)
   const details = check.details ?? asRead
@@ -78,7 +78,7 @@ export function saveCheck(client: DoorClient, check: Check, denyReason: string |
   return client.submit({
     localId,
     type: 'entry.record',
-    photos: [idPhoto?.jpeg ?? null, facePhoto?.jpeg ?? null],
+    photos: await Promise.all([idPhoto?.jpeg ?? null, facePhoto?.jpeg ?? null]),
     data: {
       ...details,
       dob: details.dob || null,

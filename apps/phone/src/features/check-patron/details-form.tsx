@@ -8,7 +8,7 @@ import { z } from 'zod'
 import { Banner, Button } from '../../ui/controls'
 import { DateField, FormField, SideBySide } from '../../ui/fields'
 import { useTypedForm } from '../../ui/form'
-import { Photo } from '../../ui/photo'
+import { StillPhoto } from '../../ui/photo'
 import { Scroll } from '../../ui/screen'
 import { Text } from '../../ui/text'
 import { colors, layout } from '../../ui/theme'
@@ -51,7 +51,7 @@ export function DetailsForm({ check, today, children, onRetake, onDone }: Props)
     <>
       <Scroll>
         <View style={layout.row}>
-          <Photo uri={check.idPhoto?.uri} label="ID photo" style={{ flex: 1, height: 80 }} />
+          <StillPhoto still={check.idPhoto} label="ID photo" style={{ flex: 1, height: 80 }} />
           {onRetake && <Button label="Retake" onPress={onRetake} />}
         </View>
         <Banner tone="caution">{disagreementIn(check.reading)}</Banner>

@@ -29,7 +29,7 @@ export const checkMachine = setup({
   types: {} as { context: Context; events: CheckEvent; input: Pick<Context, 'client' | 'today'> },
   actors: {
     read: fromPromise<PhotoReading, Context>(({ input }) =>
-      idReader.readPhoto(input.idPhoto as Still, { today: input.today() }),
+      idReader.readPhoto((input.idPhoto as Still).source, { today: input.today() }),
     ),
   },
 }).createMachine({

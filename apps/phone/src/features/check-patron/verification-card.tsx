@@ -13,7 +13,7 @@ import { useGo } from '../../navigation/routes'
 import { useClient, useClientState, useView } from '../../session/client'
 import { Banner, Button } from '../../ui/controls'
 import { AfterDoubleTap, Dialog } from '../../ui/dialog'
-import { Photo } from '../../ui/photo'
+import { StillPhoto } from '../../ui/photo'
 import { Text } from '../../ui/text'
 import { colors, layout, tones } from '../../ui/theme'
 import { type Check, type Details, disagreementIn, type Verdict } from './check'
@@ -91,8 +91,8 @@ export function VerificationCard({ check, details, children, onEdit, onAllow, on
         <Banner tone="caution">{disagreementIn(check.reading)}</Banner>
         <Findings flags={verdict.flags} patron={details} />
         <View style={layout.row}>
-          <Photo uri={check.idPhoto?.uri} label="ID photo" style={PHOTO} />
-          <Photo uri={check.facePhoto?.uri} label="Face photo" style={PHOTO} />
+          <StillPhoto still={check.idPhoto} label="ID photo" style={PHOTO} />
+          <StillPhoto still={check.facePhoto} label="Face photo" style={PHOTO} />
         </View>
         <View style={layout.row}>
           <View style={layout.fill}>

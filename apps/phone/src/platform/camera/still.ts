@@ -63,7 +63,7 @@ export async function stillFromFile(uri: string, width: number, height: number, 
       size.quality,
       (copy) => copy.bytes(),
     )
-    return { uri, width, height, jpeg, release }
+    return { source: uri, jpeg: Promise.resolve(jpeg), release }
   } catch (error) {
     release()
     throw error

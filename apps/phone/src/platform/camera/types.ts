@@ -1,12 +1,10 @@
 import type { Ref } from 'react'
 
 export interface Still {
-  /** At full size, for reading and showing. */
-  uri: string
-  width: number
-  height: number
-  /** The smaller copy that is stored. */
-  jpeg: Uint8Array
+  /** At full size, for reading and showing: a file's URI on phones, and pixels in a browser. */
+  source: string | ImageBitmap
+  /** The smaller copy that is stored. The card does not wait for it. */
+  jpeg: Promise<Uint8Array>
   release(): void
 }
 
@@ -27,4 +25,9 @@ export interface CameraProps {
   /** Frames are searched for codes only while this is given. */
   onCode?: (text: string) => void
   onStatus(status: 'ready' | 'denied'): void
+}
+
+export interface StillImageProps {
+  still: Still
+  label: string
 }

@@ -24,7 +24,7 @@ function show({ printIn, code }: { printIn?: string; code?: string }): void {
 }
 
 async function read() {
-  const photo = { uri: putFile(PHOTO, 'upright'), width: 4_000, height: 3_000 }
+  const photo = putFile(PHOTO, 'upright')
   return (await idReader.readPhoto(photo, { today: '2026-05-01', homeCountry: 'AU' })).reading
 }
 

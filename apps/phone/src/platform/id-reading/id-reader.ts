@@ -28,7 +28,8 @@ export const idReader: IdReader = {
   warmUp() {},
   getStatus: () => READY,
   subscribe: () => () => {},
-  async readPhoto({ uri }, options) {
+  async readPhoto(photo, options) {
+    const uri = photo as string
     // The print can still be read where the code scanner fails.
     const [codes, upright] = await Promise.all([BarcodeScanning.scan(uri).catch(() => []), readText(uri, options)])
     const fromCode = codes

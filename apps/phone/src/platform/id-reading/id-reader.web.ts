@@ -1,4 +1,4 @@
-import { proxy } from 'comlink'
+import { proxy, transfer } from 'comlink'
 import type { IdReader, ReaderStatus } from './types'
 import { type PhotoWorkerApi, READER_FILES } from './worker-api'
 import { type RunningWorker, startWorker } from './worker-client.web'
@@ -46,12 +46,13 @@ export const idReader: IdReader = {
     listeners.add(onChange)
     return () => listeners.delete(onChange)
   },
-  async readPhoto({ uri }, options) {
-    const photo = await (await fetch(uri)).blob()
+  async readPhoto(source, options) {
+    // The worker takes a copy over, since the screen still shows the original.
+    const photo = await createImageBitmap(source as ImageBitmap)
     loaded ??= load()
     const worker = await loaded
     try {
-      return await worker.call((api) => api.read(photo, options))
+      return await worker.call((api) => api.read(transfer(photo, [photo]), options))
     } catch (error) {
       discard(worker)
       throw error

@@ -1,11 +1,6 @@
 import type { PhotoReading, ReadOptions } from '@venue-door/id-reader'
 
-/** `uri` is a blob: URL on the web and a file URI on phones. */
-export interface IdPhoto {
-  uri: string
-  width: number
-  height: number
-}
+import type { Still } from '../camera/types'
 
 export type ReaderStatus =
   | { state: 'idle' }
@@ -24,5 +19,5 @@ export interface IdReader {
    * Reads the print, or a code, in a still photo, waiting for the recogniser if need be.
    * An unreadable card gives empty fields; it rejects only when the recogniser itself fails.
    */
-  readPhoto(photo: IdPhoto, options: ReadOptions): Promise<PhotoReading>
+  readPhoto(photo: Still['source'], options: ReadOptions): Promise<PhotoReading>
 }

@@ -13,7 +13,7 @@ export const READER_FILES = {
 
 export interface PhotoWorkerApi {
   load(onProgress: (progress: number) => void): Promise<void>
-  read(photo: Blob, options: ReadOptions): Promise<PhotoReading>
+  read(photo: ImageBitmap, options: ReadOptions): Promise<PhotoReading>
 }
 
 export interface CodeWorkerApi {

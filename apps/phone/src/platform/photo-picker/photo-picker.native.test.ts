@@ -10,7 +10,7 @@ test('a photo is kept out of the gallery, and is gone once released', async () =
   camera.mockResolvedValue({ assets: [{ uri: putFile('tmp/a.jpg'), width: 3_000, height: 4_000 }] })
   const still = (await pickPhoto()) as Still
   expect(camera).toHaveBeenLastCalledWith({ mediaType: 'photo', saveToPhotos: false })
-  expect(String.fromCharCode(...still.jpeg)).toBe('jpeg 960 wide')
+  expect(String.fromCharCode(...(await still.jpeg))).toBe('jpeg 960 wide')
   still.release()
   expect(filesLeft()).toEqual([])
 })

@@ -33,6 +33,6 @@ expose({
     models = await startModelPool(wasm, detector, recogniser)
   },
   async read(photo, options) {
-    return readPhoto(pixelsOf(await createImageBitmap(photo)), { models, findCode }, options)
+    return readPhoto(pixelsOf(photo), { models, findCode }, options)
   },
 } satisfies PhotoWorkerApi)

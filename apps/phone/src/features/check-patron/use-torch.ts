@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react'
+import { device } from '../../platform/device'
+
+const KEY = 'torch'
+
+/** Remembered across restarts, since a dark door stays dark. */
+export function useTorch(): { isTorchOn: boolean; onTorch(): void } {
+  const [isTorchOn, setIsTorchOn] = useState(false)
+  useEffect(() => void device.secrets.get(KEY).then((saved) => setIsTorchOn(saved === 'on')), [])
+  function onTorch(): void {
+    setIsTorchOn(!isTorchOn)
+    void device.secrets.set(KEY, isTorchOn ? 'off' : 'on')
+  }
+  return { isTorchOn, onTorch }
+}
