@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
 import { loginRoute } from '@venue-door/protocol/routes/auth'
+import { exportLinkRoute } from '@venue-door/protocol/routes/exports'
 import { venueRoute } from '@venue-door/protocol/routes/venue'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 import { DEMO_SUPERVISOR } from '../../apps/server/src/demo'
@@ -84,10 +85,12 @@ test('it serves every file of the web app', async () => {
   for (const path of new Set([...linked, ...icons, ...offline])) await get(path)
 })
 
-test("the demo's supervisor signs in, and the sample IDs are drawn", async () => {
+test("the demo's supervisor signs in and exports a PDF, and the sample IDs are drawn", async () => {
   const body = { email: DEMO_SUPERVISOR, password: PASSWORD, deviceId: 'desk' }
   const { accessToken } = await call(url, '', loginRoute, { body })
   expect(JSON.stringify(await call(url, accessToken, venueRoute))).toContain('The Lantern Room')
+  const pdf = await call(url, accessToken, exportLinkRoute, { body: { kind: 'bans-pdf' } })
+  expect(await get(pdf.url)).toMatch(/^%PDF-.*%%EOF/s)
   expect(await get(SAMPLES_PATH)).toMatch(/<(img|svg)/)
 })
 

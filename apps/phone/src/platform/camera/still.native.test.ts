@@ -43,10 +43,17 @@ test('a file that will not be deleted does not stop the check, and the sweep tak
   expect(filesLeft()).toEqual([])
 })
 
-test("the sweep takes each library's photos, and nothing else", () => {
+test("the sweep takes each library's photos and the last export, and nothing else", () => {
   const picked = Platform.OS === 'ios' ? 'tmp/0F3A.jpg' : 'cache/rn_image_picker_lib_temp_0f3a.jpg'
   const others = ['cache/ExponentAsset-1.png', 'document/SQLite/door.db', 'tmp/download.tmp']
-  for (const path of ['cache/Camera/a.jpg', 'cache/ImageManipulator/b.jpg', picked, ...others]) putFile(path)
+  for (const path of [
+    'cache/Camera/a.jpg',
+    'cache/ImageManipulator/b.jpg',
+    'cache/exports/bans.pdf',
+    picked,
+    ...others,
+  ])
+    putFile(path)
   sweepTemporaryPhotos()
   expect(filesLeft()).toEqual(others)
 })

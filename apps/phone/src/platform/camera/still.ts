@@ -15,9 +15,9 @@ function discard(entry: File | Directory): void {
   }
 }
 
-/** Removes the photos that a crash left. Call it at the start, before any is taken. */
+/** Removes the photos that a crash left, and the last export. Call it at the start, before any photo is taken. */
 export function sweepTemporaryPhotos(): void {
-  for (const folder of ['Camera', 'ImageManipulator']) discard(new Directory(Paths.cache, folder))
+  for (const folder of ['Camera', 'ImageManipulator', 'exports']) discard(new Directory(Paths.cache, folder))
   // react-native-image-picker has no folder of its own.
   const [shared, name] =
     Platform.OS === 'ios'
