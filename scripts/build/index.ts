@@ -4,6 +4,7 @@ import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'no
 import { join } from 'node:path'
 import { build } from 'esbuild'
 import { dependencies } from '../../package.json'
+import { copyFonts } from './fonts'
 import { buildWeb } from './web'
 
 const SHARED_INPUTS = ['packages', 'scripts/build', 'package-lock.json']
@@ -27,8 +28,8 @@ async function buildIfStale(name: string, source: string, make: (outDir: string)
   writeFileSync(stampFile, stamp)
 }
 
-await buildIfStale('server', 'apps/server/src', (outdir) =>
-  build({
+await buildIfStale('server', 'apps/server/src', async (outdir) => {
+  await build({
     entryPoints: { cli: 'apps/server/src/cli.ts', 'face-worker': 'apps/server/src/faces/worker/face-worker.ts' },
     outdir,
     bundle: true,
@@ -36,6 +37,7 @@ await buildIfStale('server', 'apps/server/src', (outdir) =>
     format: 'esm',
     target: 'node20',
     external: Object.keys(dependencies),
-  }),
-)
+  })
+  await copyFonts(outdir)
+})
 await buildIfStale('web', 'apps/phone', buildWeb)
