@@ -102,7 +102,7 @@ export interface VenueView {
   bans: readonly BanRecord[]
   /** The last two nights, newest first. */
   entries: readonly PatronEntry[]
-  /** Tonight, newest first. */
+  /** Newest first, of the nights that the phone holds. */
   counterEvents: readonly CounterEvent[]
   inspections: readonly Inspection[]
   incidents: readonly Incident[]

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto'
 import { Platform } from 'react-native'
 import { version } from '../../package.json'
 import { device } from './device'
+import { sqlPortOf } from './sql-port'
 
 const network: NetworkPort = {
   async request({ url, method, headers, body, timeoutMs }) {
@@ -26,13 +27,8 @@ const network: NetworkPort = {
 }
 
 export async function openPorts(): Promise<Ports> {
-  const database = await device.openDatabase()
   return {
-    sql: {
-      exec: (sql) => database.execAsync(sql),
-      run: async (sql, params) => void (await database.runAsync(sql, params)),
-      all: (sql, params) => database.getAllAsync(sql, params),
-    },
+    sql: sqlPortOf(await device.openDatabase()),
     secrets: device.secrets,
     network,
     clock: {

@@ -1,5 +1,6 @@
 import type { ClientState, DoorClient, VenueView } from '@venue-door/client'
 import type { Guard } from '@venue-door/protocol'
+import type { Calendar } from '@venue-door/rules'
 import { createContext, useCallback, useContext, useRef, useSyncExternalStore } from 'react'
 
 export const ClientContext = createContext<DoorClient | null>(null)
@@ -31,6 +32,11 @@ function useSignedIn<T>(select: (state: ClientState) => T | null): T {
 
 export function useView(): VenueView {
   return useSignedIn(({ view }) => view)
+}
+
+/** For what would otherwise render again at every entry. */
+export function useCalendar(): Calendar {
+  return useSignedIn(({ view }) => view?.calendar ?? null)
 }
 
 export function useMe(): Guard {

@@ -11,20 +11,22 @@ export interface Action {
   error: string | null
 }
 
-export function useAction(): Action {
+/** `busyAfterMs` spares work that is usually instant the two renders of showing it as busy. */
+export function useAction({ busyAfterMs = 0 } = {}): Action {
   const isRunning = useRef(false)
   const [isBusy, setIsBusy] = useState(false)
   const [error, setError] = useState<string | null>(null)
   async function run(work: () => Promise<unknown>): Promise<void> {
     if (isRunning.current) return
     isRunning.current = true
-    setIsBusy(true)
+    const timer = busyAfterMs > 0 ? setTimeout(() => setIsBusy(true), busyAfterMs) : void setIsBusy(true)
     setError(null)
     try {
       await work()
     } catch (failure) {
       setError(messageOf(failure))
     }
+    clearTimeout(timer)
     isRunning.current = false
     setIsBusy(false)
   }

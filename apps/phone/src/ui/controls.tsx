@@ -1,9 +1,26 @@
 import type { LucideIcon } from 'lucide-react-native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
-import { Pressable, View, type ViewStyle } from 'react-native'
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native'
 import { Text } from './text'
 import { colors, layout, type Tone, tones } from './theme'
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 48,
+    minWidth: 48,
+    gap: 6,
+    paddingHorizontal: 10,
+    borderRadius: 2,
+  },
+  doorSize: { minHeight: 64, minWidth: 64 },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.35 },
+  label: { flexShrink: 1, textAlign: 'center' },
+})
 
 interface ButtonProps {
   label: string
@@ -30,16 +47,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { ground, ink } = tones[choice?.isChosen ? 'sign' : tone]
-  const side = isDoorSize ? 64 : 48
-  const shape: ViewStyle = {
-    minHeight: side,
-    minWidth: side,
-    justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: 10,
-    borderRadius: 2,
-    backgroundColor: ground,
-  }
+  const shape = [styles.button, isDoorSize && styles.doorSize, { backgroundColor: ground }]
   return (
     <Pressable
       role={choice?.role ?? 'button'}
@@ -47,11 +55,11 @@ export function Button({
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
-      style={({ pressed }) => [layout.row, shape, { opacity: disabled ? 0.35 : pressed ? 0.7 : 1 }, style]}
+      style={({ pressed }) => [shape, pressed && styles.pressed, disabled && styles.disabled, style]}
     >
       {Icon && <Icon color={ink} size={24} />}
       {!hidesLabel && (
-        <Text kind="strong" color={ink} style={{ flexShrink: 1, textAlign: 'center' }}>
+        <Text kind="strong" color={ink} style={styles.label}>
           {label}
         </Text>
       )}

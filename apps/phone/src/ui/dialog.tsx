@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react'
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { useAction } from '../session/use-action'
 import { Banner, Button } from './controls'
@@ -9,18 +9,22 @@ import { colors, layout } from './theme'
 const DOUBLE_TAP_MS = 400
 
 /** Takes no taps at first: they would be the second half of a double tap meant for what was there before. */
-export function AfterDoubleTap({ children }: { children: ReactNode }): ReactNode {
-  const [isArmed, setIsArmed] = useState(false)
-  useEffect(() => {
-    const timer = setTimeout(() => setIsArmed(true), DOUBLE_TAP_MS)
-    return () => clearTimeout(timer)
-  }, [])
+export function AfterDoubleTap({ step, children }: { step?: string; children: ReactNode }): ReactNode {
   return (
     <View>
       {children}
-      {!isArmed && <View style={{ position: 'absolute', inset: 0 }} />}
+      <Shield key={step} />
     </View>
   )
+}
+
+function Shield(): ReactNode {
+  const [isUp, setIsUp] = useState(true)
+  useEffect(() => {
+    const timer = setTimeout(() => setIsUp(false), DOUBLE_TAP_MS)
+    return () => clearTimeout(timer)
+  }, [])
+  return isUp && <View style={StyleSheet.absoluteFill} />
 }
 
 interface DialogProps {

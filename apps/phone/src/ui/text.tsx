@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native'
 import { colors, fonts } from './theme'
 
+const base = StyleSheet.create({ text: { color: colors.ink } })
 const kinds = StyleSheet.create({
   body: { fontFamily: fonts.regular, fontSize: 16 },
   quiet: { fontFamily: fonts.regular, fontSize: 14, color: colors.quiet },
@@ -16,5 +17,5 @@ export function Text({
   style,
   ...props
 }: TextProps & { kind?: keyof typeof kinds; color?: string }): ReactNode {
-  return <NativeText {...props} style={[{ color: colors.ink }, kinds[kind], color ? { color } : null, style]} />
+  return <NativeText {...props} style={[base.text, kinds[kind], color ? { color } : null, style]} />
 }

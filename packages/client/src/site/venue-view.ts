@@ -13,6 +13,30 @@ function count<Row>(rows: readonly Row[], counts: (row: Row) => boolean): number
   return rows.reduce((total, row) => (counts(row) ? total + 1 : total), 0)
 }
 
+// These two run over the whole night at each Allow, so each is one plain pass.
+function entriesOf(rows: readonly PatronEntry[], night: string): { entries: readonly PatronEntry[]; allowed: number } {
+  const firstNight = addDays(night, -1)
+  let allowed = 0
+  let hasOlder = false
+  for (let index = 0; index < rows.length; index++) {
+    const entry = rows[index] as PatronEntry
+    if (entry.night !== night) hasOlder ||= entry.night < firstNight
+    else if (entry.outcome === 'allowed') allowed++
+  }
+  return { entries: hasOlder ? rows.filter((entry) => entry.night >= firstNight) : rows, allowed }
+}
+
+/** Until the first pull is complete some events are missing, so the count goes on from the server's. */
+function insideAfter(newestFirst: readonly CounterEvent[], night: string, serversCount: number | null): number {
+  let inside = serversCount ?? 0
+  for (let index = newestFirst.length - 1; index >= 0; index--) {
+    const event = newestFirst[index] as CounterEvent
+    const counts = event.night === night && (serversCount === null || event.sequence >= FIRST_UNSENT_SEQUENCE)
+    if (counts) inside = stepOccupancy(inside, event)
+  }
+  return inside
+}
+
 /** Each part is worked out again only when what it is made of has changed. */
 export function venueViewOf(collections: Collections): ViewMaker {
   const liveBans = memoised((rows: readonly BanRecord[], night: string) => {
@@ -20,20 +44,8 @@ export function venueViewOf(collections: Collections): ViewMaker {
     const withStatus = (status: string): number => count(bans, (ban) => ban.kind === 'ban' && ban.status === status)
     return { bans, activeBans: withStatus('active'), pendingBans: withStatus('pending') }
   })
-  const recentEntries = memoised((rows: readonly PatronEntry[], night: string) => {
-    const firstNight = addDays(night, -1)
-    const allowed = count(rows, (entry) => entry.night === night && entry.outcome === 'allowed')
-    return { entries: rows.filter((entry) => entry.night >= firstNight), allowed }
-  })
-  const tonightsEvents = memoised((rows: readonly CounterEvent[], night: string) =>
-    rows.filter((event) => event.night === night),
-  )
-  /** Until the first pull is complete some events are missing, so the count goes on from the server's. */
-  const occupancyOf = memoised((newestFirst: readonly CounterEvent[], serversCount: number | null) =>
-    newestFirst
-      .filter(({ sequence }) => serversCount === null || sequence >= FIRST_UNSENT_SEQUENCE)
-      .reduceRight(stepOccupancy, serversCount ?? 0),
-  )
+  const recentEntries = memoised(entriesOf)
+  const occupancyOf = memoised(insideAfter)
   const unsentIdsOf = memoised(
     (items: readonly OutboxItem[]) =>
       new Set(items.filter((item) => !isSent(item)).map((item) => item.command.localId)),
@@ -45,9 +57,9 @@ export function venueViewOf(collections: Collections): ViewMaker {
     const night = tradingNight(calendar, now)
     const { bans, activeBans, pendingBans } = liveBans(collections.bans.rows, night)
     const { entries, allowed } = recentEntries(collections.entries.rows, night)
-    const counterEvents = tonightsEvents(collections.counterEvents.rows, night)
+    const counterEvents = collections.counterEvents.rows
     const isPartial = syncedAt === null && pulledAt !== null && tradingNight(calendar, pulledAt) === night
-    const occupancy = occupancyOf(counterEvents, isPartial ? venue.occupancy : null)
+    const occupancy = occupancyOf(counterEvents, night, isPartial ? venue.occupancy : null)
     last = reuseIfSame(last, {
       venue: reuseIfSame(last?.venue, { ...venue, occupancy }),
       calendar,

@@ -1,3 +1,4 @@
+import type { VenueView } from '@venue-door/client'
 import { readCode } from '@venue-door/id-reader'
 import { localDate } from '@venue-door/rules'
 import { useMachine } from '@xstate/react'
@@ -6,7 +7,7 @@ import { type ReactNode, useContext, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { CameraHandle } from '../../platform/camera/types'
 import { pickPhoto } from '../../platform/photo-picker'
-import { ShownContext, useClient, useIsReadOnly, useView } from '../../session/client'
+import { ShownContext, useClient, useIsReadOnly } from '../../session/client'
 import { useAction } from '../../session/use-action'
 import { Banner, Button } from '../../ui/controls'
 import { AfterDoubleTap } from '../../ui/dialog'
@@ -28,16 +29,20 @@ const TITLES = { scan: 'Scan a code', idPhoto: 'ID Photo', reading: 'Reading the
 /** The last patron's code is ignored until it has been out of view this long. */
 const CODE_REST_MS = 2_000
 
+// Made once, so that React passes over them at each step. They follow the store themselves.
+const BANNERS = <StatusBanners />
+const COUNTER = <Counter />
+
 export function CheckPatronScreen(): ReactNode {
   const client = useClient()
-  const { calendar } = useView()
+  const [{ calendar }] = useState(() => client.getState().view as VenueView)
   const today = (): string => localDate(client.getState().view?.calendar ?? calendar, client.now())
   const [{ value: step, context: check }, send] = useMachine(checkMachine, { input: { client, today } })
   const camera = useRef<CameraHandle>(null)
   const lastCode = useRef({ text: '', seenMs: 0 })
   const [cameraStatus, setCameraStatus] = useState<'ready' | 'denied'>()
   const torch = useTorch()
-  const { run, isBusy, error } = useAction()
+  const { run, isBusy, error } = useAction({ busyAfterMs: 250 })
   const isFocused = useContext(ShownContext)
   const isReadOnly = useIsReadOnly()
   const isDenied = cameraStatus === 'denied'
@@ -82,7 +87,7 @@ export function CheckPatronScreen(): ReactNode {
   const isCovered = step === 'details' || step === 'card'
   return (
     <Screen>
-      <StatusBanners />
+      {BANNERS}
       <StorageWarning isShown={step === 'scan'} />
       <Banner tone="caution">{check.notice}</Banner>
       <Banner tone="stop">{error}</Banner>
@@ -112,7 +117,7 @@ export function CheckPatronScreen(): ReactNode {
             )}
           </View>
           {!isCovered && (
-            <AfterDoubleTap key={step}>
+            <AfterDoubleTap step={step}>
               <View style={layout.doorActions}>
                 {deny}
                 <Button {...mainAction()} tone="sign" isDoorSize style={layout.fill} />
@@ -145,7 +150,7 @@ export function CheckPatronScreen(): ReactNode {
           </View>
         )}
       </View>
-      <Counter />
+      {COUNTER}
     </Screen>
   )
 }

@@ -2,7 +2,7 @@ import { FLAG_LABELS, REASON_LABELS } from '@venue-door/protocol'
 import { localTime } from '@venue-door/rules'
 import { Fragment, type ReactNode, useState } from 'react'
 import { View } from 'react-native'
-import { useView } from '../../session/client'
+import { useCalendar } from '../../session/client'
 import { Button } from '../../ui/controls'
 import { StoredPhoto } from '../../ui/photo'
 import { Text } from '../../ui/text'
@@ -42,7 +42,7 @@ function Finding({
 
 /** The bans and earlier visits behind a verdict, each with the face to compare. */
 export function Findings({ flags, patron }: Pick<Verdict, 'flags'> & { patron: Details }): ReactNode {
-  const { calendar } = useView()
+  const calendar = useCalendar()
   return flags.flatMap((flag) => {
     const title = FLAG_LABELS[flag.kind]
     if ('entry' in flag) {

@@ -7,10 +7,10 @@ import OctagonX from 'lucide-react-native/icons/octagon-x'
 import Pencil from 'lucide-react-native/icons/pencil'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import X from 'lucide-react-native/icons/x'
-import { type ReactNode, useEffect, useRef, useState } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useGo } from '../../navigation/routes'
-import { useClient, useClientState, useView } from '../../session/client'
+import { useCalendar, useClient, useClientState } from '../../session/client'
 import { Banner, Button } from '../../ui/controls'
 import { AfterDoubleTap, Dialog } from '../../ui/dialog'
 import { StillPhoto } from '../../ui/photo'
@@ -18,6 +18,7 @@ import { Text } from '../../ui/text'
 import { colors, layout, tones } from '../../ui/theme'
 import { type Check, type Details, disagreementIn, type Verdict } from './check'
 import { Findings } from './findings'
+import { useVerdict } from './use-verdict'
 
 const SIGNALS = {
   clear: { Icon: CircleCheck, vibration: NotificationFeedbackType.Success },
@@ -54,13 +55,10 @@ interface Props {
 export function VerificationCard({ check, details, children, onEdit, onAllow, onDiscard }: Props): ReactNode {
   const client = useClient()
   const go = useGo()
-  const { calendar, unsentIds } = useView()
+  const calendar = useCalendar()
   const syncedAt = useClientState(({ sync }) => sync.syncedAt)
   const [asked, setAsked] = useState<{ flags: string } | null>(null)
-  // For an instant after saving, the patron's own entry would read as an earlier visit.
-  const shown = useRef<Verdict>(null)
-  if (!shown.current || !unsentIds.has(check.localId)) shown.current = client.assess(details)
-  const verdict = shown.current
+  const verdict = useVerdict(check.localId, details)
   const { tone, word } = headline(verdict, syncedAt !== null)
   const { Icon, vibration } = SIGNALS[tone]
   const { ground, ink } = tones[tone]

@@ -17,7 +17,10 @@ export function CounterEventsScreen(): ReactNode {
   const view = useView()
   return (
     <Screen title="Inside now">
-      <List of={view.counterEvents} whenEmpty="Nobody has been counted tonight">
+      <List
+        of={view.counterEvents.filter(({ night }) => night === view.night)}
+        whenEmpty="Nobody has been counted tonight"
+      >
         {(item) => (
           <Row
             lead={<Text>{localTime(view.calendar, item.at)}</Text>}

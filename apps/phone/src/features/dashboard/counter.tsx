@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { toasts } from '../../platform/toasts'
 import { useClient, useClientState, useIsReadOnly, useView } from '../../session/client'
@@ -7,18 +7,21 @@ import { Button } from '../../ui/controls'
 import { Text } from '../../ui/text'
 import { colors, layout } from '../../ui/theme'
 
-/** Inside and capacity, +Entry and −Exit, and the number of unsent records. */
-export function Counter(): ReactNode {
+const CountButton = memo(function CountButton({ label, delta }: { label: string; delta: 1 | -1 }): ReactNode {
   const client = useClient()
-  const { occupancy, capacity } = useView().venue
-  const unsentCount = useClientState(({ sync }) => sync.unsentCount)
-  const isReadOnly = useIsReadOnly()
-  const count = (delta: 1 | -1): void =>
+  const count = (): void =>
     void client
       .submit({ localId: client.newId(), type: 'counter.change', data: { delta } })
       .catch((failure) => toasts.showError(`Not counted: ${messageOf(failure)}`))
+  return <Button label={label} isDoorSize disabled={useIsReadOnly()} style={{ minWidth: 84 }} onPress={count} />
+})
+
+/** Inside and capacity, +Entry and −Exit, and the number of unsent records. */
+export function Counter(): ReactNode {
+  const { occupancy, capacity } = useView().venue
+  const unsentCount = useClientState(({ sync }) => sync.unsentCount)
   const color = occupancy >= capacity ? colors.caution : undefined
-  const button = { isDoorSize: true, disabled: isReadOnly, style: { minWidth: 84 } }
+
   return (
     <View
       style={[
@@ -26,7 +29,7 @@ export function Counter(): ReactNode {
         { paddingHorizontal: 12, paddingVertical: 4, gap: 8, borderTopWidth: 1, borderColor: colors.rule },
       ]}
     >
-      <Button {...button} label="−Exit" onPress={() => count(-1)} />
+      <CountButton label="−Exit" delta={-1} />
       <View style={[layout.fill, { alignItems: 'center' }]}>
         <Text kind="title" testID="occupancy" color={color}>
           {occupancy} / {capacity}
@@ -35,7 +38,7 @@ export function Counter(): ReactNode {
           {color ? 'At capacity' : 'inside'} · {unsentCount} unsent
         </Text>
       </View>
-      <Button {...button} label="+Entry" onPress={() => count(1)} />
+      <CountButton label="+Entry" delta={1} />
     </View>
   )
 }

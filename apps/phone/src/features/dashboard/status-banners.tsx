@@ -1,10 +1,10 @@
 import { formatInstant } from '@venue-door/rules'
 import type { ReactNode } from 'react'
-import { useClientState, useIsReadOnly, useView } from '../../session/client'
+import { useCalendar, useClientState, useIsReadOnly } from '../../session/client'
 import { Banner } from '../../ui/controls'
 
 export function StatusBanners(): ReactNode {
-  const { calendar } = useView()
+  const calendar = useCalendar()
   const { connection, syncedAt, clockWarning } = useClientState(({ sync }) => sync)
   const isReadOnly = useIsReadOnly()
   const isDoorOnly = useClientState(({ session }) => session.status === 'signed-in' && session.mode === 'door-only')

@@ -1,14 +1,14 @@
 import type { PasswordCode } from '@venue-door/protocol/routes/roster'
 import { formatInstant } from '@venue-door/rules'
 import type { ReactNode } from 'react'
-import { useClientState, useView } from '../../session/client'
+import { useCalendar, useClientState } from '../../session/client'
 import { QrCode } from '../../ui/qr-code'
 import { Text } from '../../ui/text'
 import { inviteLink } from '../sign-in/invite-link'
 
 export function CodeCard({ code, email, expiresAt }: PasswordCode): ReactNode {
   const serverUrl = useClientState((state) => state.serverUrl) ?? ''
-  const { calendar } = useView()
+  const calendar = useCalendar()
   return (
     <>
       <QrCode text={inviteLink(serverUrl, code)} label="QR code of the invite" />

@@ -1,6 +1,6 @@
 import { InspectionData } from '@venue-door/protocol'
 import { type ReactNode, useState } from 'react'
-import { useClient, useView } from '../../session/client'
+import { useCalendar, useClient } from '../../session/client'
 import { FormField, MomentField } from '../../ui/fields'
 import { FormScreen, useTypedForm } from '../../ui/form'
 import { Photos, PhotosField } from '../../ui/photos-field'
@@ -8,7 +8,7 @@ import { instantAsTyped, typedPastInstant } from '../../ui/typed'
 
 export function NewInspectionScreen(): ReactNode {
   const client = useClient()
-  const { calendar } = useView()
+  const calendar = useCalendar()
   const [localId] = useState(() => client.newId())
   const form = useTypedForm(
     InspectionData.extend({ visitedAt: typedPastInstant(calendar, client.now), photos: Photos }),

@@ -4,7 +4,7 @@ import { formatInstant } from '@venue-door/rules'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { version } from '../../../package.json'
-import { useClient, useClientState, useIsSupervisor, useView } from '../../session/client'
+import { useCalendar, useClient, useClientState, useIsSupervisor } from '../../session/client'
 import { useAction } from '../../session/use-action'
 import { useRemoteList } from '../../session/use-remote'
 import { Button, Row, Section } from '../../ui/controls'
@@ -23,7 +23,7 @@ const KINDS: Record<ErrorReport['kind'], string> = {
 
 export function DiagnosticsScreen(): ReactNode {
   const client = useClient()
-  const { calendar } = useView()
+  const calendar = useCalendar()
   const { serverUrl, sync } = useClientState((state) => state)
   const isSupervisor = useIsSupervisor()
   const reports = useRemoteList(errorReportsRoute, {}, { enabled: isSupervisor })

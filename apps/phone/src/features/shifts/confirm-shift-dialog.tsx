@@ -1,7 +1,7 @@
 import type { Guard } from '@venue-door/protocol'
 import { confirmShiftEventRoute } from '@venue-door/protocol/routes/shifts'
 import type { ReactNode } from 'react'
-import { useClient, useView } from '../../session/client'
+import { useCalendar, useClient } from '../../session/client'
 import { FormField, MomentField } from '../../ui/fields'
 import { FormDialog, useTypedForm } from '../../ui/form'
 import { Text } from '../../ui/text'
@@ -9,7 +9,7 @@ import { instantAsTyped, typedInstant } from '../../ui/typed'
 
 export function ConfirmShiftDialog({ guard, onClose }: { guard: Guard; onClose(): void }): ReactNode {
   const client = useClient()
-  const { calendar } = useView()
+  const calendar = useCalendar()
   const { id, displayName, onDuty, askedSupervisorAt, lastShiftEventAt } = guard
   const type = onDuty ? 'off' : 'on'
   const asked = instantAsTyped(calendar, askedSupervisorAt ?? lastShiftEventAt ?? client.now())

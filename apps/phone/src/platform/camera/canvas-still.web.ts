@@ -1,5 +1,11 @@
 import { FRAME, STORED_PHOTO, type Still } from './types'
 
+/** Well within the time for which the next step ignores taps. */
+const ENCODE_AFTER_MS = 120
+
+const afterDrawing = (): Promise<unknown> =>
+  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 4)))
+
 async function encode(image: ImageBitmap, { longSidePixels, quality }: typeof FRAME): Promise<Uint8Array> {
   const scale = Math.min(1, longSidePixels / Math.max(image.width, image.height))
   const canvas = new OffscreenCanvas(Math.round(image.width * scale), Math.round(image.height * scale))
@@ -7,16 +13,21 @@ async function encode(image: ImageBitmap, { longSidePixels, quality }: typeof FR
   return new Uint8Array(await (await canvas.convertToBlob({ type: 'image/jpeg', quality })).arrayBuffer())
 }
 
-/** Long enough for the next step to be drawn, and well within the time for which it ignores taps. */
-const ENCODE_AFTER_MS = 120
-
-export async function stillFromImage(source: ImageBitmapSource): Promise<Still> {
-  const image = await createImageBitmap(source)
-  const jpeg = new Promise((resolve) => setTimeout(resolve, ENCODE_AFTER_MS)).then(() => encode(image, STORED_PHOTO))
-  return { source: image, jpeg, release: () => void jpeg.finally(() => image.close()) }
+export function stillOf(source: Promise<ImageBitmap>): Still {
+  const jpeg = source.then(async (image) => {
+    await new Promise((resolve) => setTimeout(resolve, ENCODE_AFTER_MS))
+    return encode(image, STORED_PHOTO)
+  })
+  const release = (): void => void jpeg.finally(() => afterDrawing().then(async () => (await source).close()))
+  return { source, jpeg, release }
 }
 
-export async function frameFromImage(source: ImageBitmapSource): Promise<Uint8Array> {
-  const image = await createImageBitmap(source)
+/** Copying a frame holds up the page, so the verdict is drawn first. A camera's picture lags by more than that wait. */
+export function stillFromVideo(video: HTMLVideoElement): Still {
+  return stillOf(afterDrawing().then(() => createImageBitmap(video)))
+}
+
+export async function frameFromVideo(video: HTMLVideoElement): Promise<Uint8Array> {
+  const image = await createImageBitmap(video)
   return encode(image, FRAME).finally(() => image.close())
 }

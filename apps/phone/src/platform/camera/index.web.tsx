@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react'
 import { decodeFrame } from '../id-reading/decode-frame.web'
-import { frameFromImage, stillFromImage } from './canvas-still.web'
+import { frameFromVideo, stillFromVideo } from './canvas-still.web'
 import type { CameraProps } from './types'
 
 const FRAME_GAP_MS = 80
@@ -38,13 +38,14 @@ export function Camera({ ref, isFront, isTorchOn = false, onCode, onStatus }: Ca
   useEffect(() => {
     let isCurrent = isScanning
     async function scan(): Promise<void> {
-      while (isCurrent && video.current) {
+      for (;;) {
+        await new Promise((resolve) => setTimeout(resolve, FRAME_GAP_MS))
+        if (!isCurrent || !video.current) return
         // There is no frame until the stream has started.
         const text = await createImageBitmap(video.current)
           .then(decodeFrame)
           .catch(() => null)
         if (text && isCurrent) reportCode(text)
-        await new Promise((resolve) => setTimeout(resolve, FRAME_GAP_MS))
       }
     }
     void scan()
@@ -54,8 +55,8 @@ export function Camera({ ref, isFront, isTorchOn = false, onCode, onStatus }: Ca
   }, [isScanning])
 
   useImperativeHandle(ref, () => ({
-    takeStill: () => stillFromImage(video.current as HTMLVideoElement),
-    takeFrame: () => frameFromImage(video.current as HTMLVideoElement),
+    takeStill: async () => stillFromVideo(video.current as HTMLVideoElement),
+    takeFrame: () => frameFromVideo(video.current as HTMLVideoElement),
   }))
   return (
     <video

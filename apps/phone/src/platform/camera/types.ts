@@ -2,7 +2,7 @@ import type { Ref } from 'react'
 
 export interface Still {
   /** At full size, for reading and showing: a file's URI on phones, and pixels in a browser. */
-  source: string | ImageBitmap
+  source: string | Promise<ImageBitmap>
   /** The smaller copy that is stored. The card does not wait for it. */
   jpeg: Promise<Uint8Array>
   release(): void

@@ -1,4 +1,4 @@
-import { stillFromImage } from '../camera/canvas-still.web'
+import { stillOf } from '../camera/canvas-still.web'
 import type { Still } from '../camera/types'
 
 export function chooseFile(attributes: Record<string, string>): Promise<File | null> {
@@ -14,5 +14,7 @@ export function chooseFile(attributes: Record<string, string>): Promise<File | n
 export async function chooseImage(attributes: Record<string, string> = {}): Promise<Still | 'cancelled'> {
   const file = await chooseFile({ ...attributes, accept: 'image/*' })
   if (!file) return 'cancelled'
-  return stillFromImage(file).catch(() => Promise.reject(new Error('That file is not a photo. Try another.')))
+  const image = createImageBitmap(file)
+  await image.catch(() => Promise.reject(new Error('That file is not a photo. Try another.')))
+  return stillOf(image)
 }

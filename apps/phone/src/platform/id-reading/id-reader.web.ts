@@ -48,7 +48,7 @@ export const idReader: IdReader = {
   },
   async readPhoto(source, options) {
     // The worker takes a copy over, since the screen still shows the original.
-    const photo = await createImageBitmap(source as ImageBitmap)
+    const photo = await createImageBitmap(await (source as Promise<ImageBitmap>))
     loaded ??= load()
     const worker = await loaded
     try {
