@@ -3,7 +3,7 @@ import type { FaceVector } from './face-matcher'
 /** Distances and their scores, joined by straight lines. docs/face-matching.md says how the one for 80 was set. */
 const CURVE: readonly (readonly [distance: number, score: number])[] = [
   [0.1, 100],
-  [0.29, 80],
+  [0.292, 80],
   [0.42, 30],
   [0.6, 0],
 ]

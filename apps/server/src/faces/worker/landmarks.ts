@@ -10,6 +10,8 @@ export interface Landmarks {
   nose: Point
   leftMouth: Point
   rightMouth: Point
+  /** Any of the mesh's points, by MediaPipe's numbering, or the middle of several. */
+  at(...indices: number[]): Point
   /** Where to look for this face next. */
   region: Region
 }
@@ -37,6 +39,7 @@ export function loadLandmarker(): (frame: Frame, region: Region) => Landmarks | 
       nose: at(1),
       leftMouth: at(61),
       rightMouth: at(291),
+      at,
       region: {
         ...inFrame(region, SIDE_PX, { x: (left + right) / 2, y: (top + bottom) / 2 }),
         side: (Math.max(right - left, bottom - top) / SIDE_PX) * region.side * MARGIN,

@@ -12,7 +12,7 @@ export interface LocatedFace {
 
 /** The detector sees every third frame of an attempt, so a second face is missed in two frames at most. */
 const FRAMES_PER_DETECTION = 3
-/** A face under this share of the largest one's width is a passer-by. */
+/** A face under this share of the subject's width is a passer-by. */
 const LEAST_COMPANY_SIZE = 0.5
 const MOST_CANDIDATES = 4
 /** A face that moved by more than this share of its region is measured again, since the mesh is exact only when centred. */
@@ -36,7 +36,8 @@ export function loadLocator(): (frame: Frame, track: FaceTrack | null) => Locate
   function search(frame: Frame): LocatedFace | null {
     const candidates = detect(frame).slice(0, MOST_CANDIDATES)
     for (const [index, region] of candidates.entries()) {
-      const landmarks = settle(frame, region)
+      const rough = settle(frame, region)
+      const landmarks = rough && (mark(frame, rough.region) ?? rough)
       if (!landmarks) continue
       const hasCompany = candidates
         .slice(index + 1)

@@ -2,33 +2,19 @@ import type { FaceReading, FaceTrack } from '../face-matcher'
 import type { Frame } from '../frame'
 import { unitMean } from '../score'
 import { crop, expose, highlightOf } from './crop'
-import { fitRegion, type Region } from './geometry'
-import type { Landmarks } from './landmarks'
+import type { Region } from './geometry'
 import { loadLocator } from './locate'
 import { poseOf } from './pose'
 import { CHIP_PX, loadResnet } from './resnet'
 import { startRuntime } from './runtime'
+import { mainChip, viewsOf } from './views'
 
 const LEAST_HIGHLIGHT = 40
-const LEAST_FACE_PX = 80
+const LEAST_FACE_PX = 64
 const LEAST_FACE_SHARE = 0.18
-const MOST_FRONTAL_TURN = 0.3
-const LEAST_HEAD_TURN = 0.3
+const MOST_FRONTAL_TURN = 0.35
+const LEAST_HEAD_TURN = 0.35
 const FRONTAL_NOD = { least: 0.25, most: 0.95 }
-
-/** The network was trained on chips with the features in these places. */
-function chipRegion(face: Landmarks): Region {
-  return fitRegion(
-    [
-      [face.leftEye, { x: 47.6, y: 46.6 }],
-      [face.rightEye, { x: 100.5, y: 46.6 }],
-      [face.nose, { x: 74, y: 76.6 }],
-      [face.leftMouth, { x: 50.4, y: 103 }],
-      [face.rightMouth, { x: 97.6, y: 103 }],
-    ],
-    CHIP_PX,
-  )
-}
 
 function isDark(frame: Frame, region: Region): boolean {
   return highlightOf(crop(frame, region, 32)) < LEAST_HIGHLIGHT
@@ -44,7 +30,7 @@ export async function loadFaceReader(): Promise<(frame: Frame, track: FaceTrack 
       const middle = { x: frame.width / 2, y: frame.height / 2, side: shortSide, angle: 0 }
       return { problem: isDark(frame, middle) ? 'too_dark' : 'no_face', isHeadTurn: false, vector: null, track: null }
     }
-    const region = chipRegion(face.landmarks)
+    const region = mainChip(face.landmarks)
     const { turn, nod } = poseOf(face.landmarks)
     const checks = [
       ['several_faces', face.hasCompany],
@@ -52,11 +38,13 @@ export async function loadFaceReader(): Promise<(frame: Frame, track: FaceTrack 
       ['too_far', region.side < Math.max(LEAST_FACE_PX, shortSide * LEAST_FACE_SHARE)],
       ['turned', turn > MOST_FRONTAL_TURN || nod < FRONTAL_NOD.least || nod > FRONTAL_NOD.most],
     ] as const
-    const chip = expose(crop(frame, region, CHIP_PX), 1, 0)
+    // A running attempt has many frames to pass with, so each gets one view. A lone photo gets them all.
+    const views = track ? [{ region, isMirrored: false }] : viewsOf(face.landmarks)
+    const vectors = views.map((view) => describe(expose(crop(frame, view.region, CHIP_PX), 1, 0), view.isMirrored))
     return {
       problem: checks.find(([, applies]) => applies)?.[0] ?? null,
       isHeadTurn: turn > LEAST_HEAD_TURN,
-      vector: unitMean([describe(chip, false), describe(chip, true)]),
+      vector: unitMean(vectors),
       track: face.track,
     }
   }
