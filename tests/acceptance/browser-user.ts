@@ -53,10 +53,17 @@ export async function browserUser(page, server, account) {
       if (process.env.SCREENS) await download.saveAs(`${process.env.SCREENS}/${download.suggestedFilename()}`)
       return readFile(await download.path())
     },
-    /** Checks the screen's accessibility. With SCREENS set to a folder, it leaves a picture there. */
+    /** As a phone's largest ordinary text size would, which a browser has no setting for. */
+    enlargeText: () => page.addStyleTag({ content: '[dir=auto] { zoom: 1.5 }' }),
+    /** Checks the screen's accessibility. With SCREENS set to a folder, it leaves pictures there. */
     async look(name) {
-      if (process.env.SCREENS) await page.waitForTimeout(500)
-      if (process.env.SCREENS) await page.screenshot({ path: `${process.env.SCREENS}/${name}.png` })
+      if (process.env.SCREENS) {
+        await page.waitForTimeout(500)
+        await page.screenshot({ path: `${process.env.SCREENS}/${name}.png` })
+        const style = await user.enlargeText()
+        await page.screenshot({ path: `${process.env.SCREENS}/${name}-large.png` })
+        await style.evaluate((element) => element.remove())
+      }
       if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source)
       // A toast is left out: caught half-way through its fade, it has half its contrast.
       const { violations } = await page.evaluate(

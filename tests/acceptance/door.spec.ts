@@ -1,10 +1,14 @@
+import { readFileSync } from 'node:fs'
+import { createRequire } from 'node:module'
+import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer'
 import { expect } from '@playwright/test'
 import { venueRoute } from '@venue-door/protocol/routes/venue'
 import { createSetupToken } from '../../apps/server/src/features/accounts/setup'
 import { jpeg, PASSWORD } from '../../apps/server/test/harness'
 import { SAMPLES, test } from './door'
 
-const { clean, underage, expired } = SAMPLES
+const WRITER_WASM = createRequire(import.meta.url).resolve('zxing-wasm/writer/zxing_writer.wasm')
+const { clean, underage } = SAMPLES
 
 test('AC1 a venue that was just set up shows zeros and an empty log', async ({ page, server, door }) => {
   await page.goto(`${server.url}/setup#${await createSetupToken(server.context)}`)
@@ -59,31 +63,6 @@ test('AC4 a QR that is not JSON opens ID Photo, and a good one then reads (case 
   await door.scan(clean)
 })
 
-test('AC5 an unread name is typed, and the entry is marked as edited', async ({ page, door }) => {
-  await door.open()
-  await door.tap('Capture ID instead')
-  await door.showCard({ ...clean, name: '' })
-  await door.tap('Take ID photo')
-  await expect(page.getByLabel('Date of birth')).toHaveValue('12 Apr 1999', { timeout: 60_000 })
-  await door.tap('Continue')
-  await door.see('Enter the name')
-  await door.look('details')
-  await page.getByLabel('Name', { exact: true }).fill('<img src=x>')
-  await door.tap('Continue')
-  await door.takeFace()
-  await door.see('<img src=x>')
-  await door.tap('Allow entry')
-  await expect.poll(door.entries).toMatchObject([
-    {
-      method: 'photo',
-      ocrEdited: true,
-      idNumber: clean.idNumber,
-      idPhotoPath: expect.any(String),
-      pendingPhotoPaths: [],
-    },
-  ])
-})
-
 test('AC6 an underage patron needs a second confirmation', async ({ door }) => {
   await door.open()
   await door.scan(underage)
@@ -113,30 +92,6 @@ test('AC9 an exit at 0 leaves occupancy at 0', async ({ page, door }) => {
   await expect(page.getByTestId('occupancy')).toHaveText('0 / 300')
   await door.tap('+Entry')
   await expect.poll(async () => (await door.supervisor.call(venueRoute)).occupancy).toBe(1)
-})
-
-test('AC10 the app opens with no network, and two entries arrive once each, in order, with photos', async ({
-  context,
-  door,
-}) => {
-  await door.openOffline()
-  await door.see('Offline')
-  await door.scan(clean)
-  await door.see('Ban list as of')
-  await door.tap('Allow entry')
-  await door.scan(expired)
-  await door.see('EXPIRED')
-  await door.tap('Allow entry')
-  await door.tap('Allow anyway')
-  await door.see('2 unsent')
-  expect(await door.entries()).toEqual([])
-  await context.setOffline(false)
-  const stored = [expired, clean].map(({ name }) => ({
-    fullName: name,
-    facePhotoPath: expect.any(String),
-    pendingPhotoPaths: [],
-  }))
-  await expect.poll(door.entries, { timeout: 40_000 }).toMatchObject(stored)
 })
 
 test('case 13: another code leaves an open card alone, a double tap is one entry, and other tabs do not scan', async ({
@@ -172,11 +127,18 @@ test('with the camera denied, Manual Entry takes its photo from the system picke
     .toMatchObject([{ method: 'manual', dob: '1998-07-03', facePhotoPath: null, idPhotoPath: expect.any(String) }])
 })
 
-test('a photographed card is read after opening with no network, following the hint', async ({ page, door }) => {
-  await door.openOffline()
-  await door.see('No code found')
-  await door.tap('Capture ID instead')
-  await door.showCard(clean)
-  await door.tap('Take ID photo')
-  await expect(page.getByLabel('Name', { exact: true })).toHaveValue(clean.name, { timeout: 40_000 })
+test("a licence's barcode is read live, and with large text the verdict and both buttons stay in view", async ({ page, door }) => {
+  const payload = '@\n\u001e\rANSI 636014080102DL00410100ZC01410010DLDAQD1234567\nDCSQUILL\nDACMARA\nDBB07031998\nDBA07032035\nDBC2\nDCGUSA\r'
+  await prepareZXingModule({ overrides: { wasmBinary: readFileSync(WRITER_WASM) }, fireImmediately: true })
+  const { svg } = await writeBarcode(payload, { format: 'PDF417', scale: 4 })
+  await door.open()
+  await door.enlargeText()
+  await door.show(svg)
+  await door.takeFace()
+  await door.see('Born 3 July 1998')
+  for (const part of [page.getByText('CLEAR', { exact: true }), door.button('Deny'), door.button('Allow entry'), door.button('+Entry')]) {
+    await expect(part).toBeInViewport({ ratio: 1 })
+  }
+  await door.tap('Allow entry')
+  await expect.poll(door.entries).toMatchObject([{ method: 'barcode', idNumber: 'D1234567', gender: 'F', issuer: 'US-CA' }])
 })

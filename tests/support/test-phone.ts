@@ -14,7 +14,7 @@ import type { CommandInput, CommandType } from '@venue-door/protocol'
 import type { FastifyInstance, InjectOptions } from 'fastify'
 import { PATRON } from '../../apps/server/test/harness'
 import type { FakeTime } from './fake-time'
-import { nodePorts, openSqlite, responseOf, secretsPort, sqlPort } from './node-ports'
+import { nodePorts, openSqlite, responseOf, type Sqlite, secretsPort, sqlPort } from './node-ports'
 
 export const SERVER_URL = 'https://door.test'
 
@@ -58,6 +58,8 @@ export interface PhoneOptions {
   /** With none, the WebSocket never connects. */
   listen?: NetworkPort['listen']
   newId?(): string
+  /** With none, the database is in memory. */
+  file?: string
 }
 
 /** A real client, on a device whose storage outlives the app, and whose network, clock and disk can be made to fail. */
@@ -67,12 +69,13 @@ export class TestPhone {
   clockErrorMs = 0
   /** Called before each SQL statement. It may wait, throw, or kill the app. */
   beforeSql: (sql: string, params: unknown[]) => void | Promise<void> = () => undefined
-  readonly db = openSqlite()
+  readonly db: Sqlite
   readonly secrets = new Map<string, string>()
   readonly deviceId: string
   private run = { isAlive: false }
 
   constructor(private readonly options: PhoneOptions) {
+    this.db = openSqlite(options.file)
     this.deviceId = (options.newId ?? randomUUID)()
   }
 

@@ -12,10 +12,12 @@ const running = new Set<ChildProcess>()
 export interface CliOptions {
   env?: Record<string, string | undefined>
   nodeOptions?: string[]
+  /** Runs dist/, and not the source. */
+  isBuilt?: boolean
 }
 
-export function startCli(args: string[], { env, nodeOptions = [] }: CliOptions = {}) {
-  const node = ['--import', 'tsx', ...nodeOptions, 'apps/server/src/cli.ts']
+export function startCli(args: string[], { env, nodeOptions = [], isBuilt }: CliOptions = {}) {
+  const node = isBuilt ? [...nodeOptions, 'dist/server/cli.js'] : ['--import', 'tsx', ...nodeOptions, 'apps/server/src/cli.ts']
   const child = spawn(process.execPath, [...node, ...args], {
     cwd: ROOT,
     env: { ...process.env, DATABASE_URL: '', BACKUP_PASSPHRASE: '', ...env },

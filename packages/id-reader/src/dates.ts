@@ -1,28 +1,7 @@
-import { dateParts, isRealDate } from '@venue-door/rules'
+import { dateParts, isRealDate, monthNamed } from '@venue-door/rules'
 
 const OLDEST_AGE_YEARS = 110
 const LATEST_YEAR = 2199
-
-const MONTH_NAMES = [
-  'JANUARY',
-  'FEBRUARY',
-  'MARCH',
-  'APRIL',
-  'MAY',
-  'JUNE',
-  'JULY',
-  'AUGUST',
-  'SEPTEMBER',
-  'OCTOBER',
-  'NOVEMBER',
-  'DECEMBER',
-]
-
-/** The month, from 1 to 12, whose English name starts with these three or more letters. */
-export function monthNamed(word: string): number | null {
-  const index = MONTH_NAMES.findIndex((name) => word.length >= 3 && name.startsWith(word.toUpperCase()))
-  return index < 0 ? null : index + 1
-}
 
 /** YYYY-MM-DD, or null where the calendar has no such day or the year belongs on no ID. */
 export function isoDate(year: number, month: number, day: number): string | null {

@@ -1,5 +1,5 @@
 import { type Region, rotate } from './region'
-import { quantile } from './statistics'
+import { shadeQuantiles } from './statistics'
 
 /** Four bytes a pixel: red, green, blue and one that is ignored. */
 export interface Raster {
@@ -82,9 +82,8 @@ export function brightnessOf(planes: Float32Array): Float32Array {
 
 /** The darkest and lightest brightness, leaving out stray pixels. */
 export function brightnessRange(brightness: Float32Array): { dark: number; light: number } {
-  const stride = 1 + 2 * Math.floor(brightness.length / 4000)
-  const some = Array.from({ length: Math.ceil(brightness.length / stride) }, (_, at) => brightness[at * stride] ?? 0)
-  return { dark: quantile(some, 0.01), light: quantile(some, 0.99) }
+  const [dark = 0, light = 0] = shadeQuantiles(brightness, [0.01, 0.99])
+  return { dark, light }
 }
 
 const LEAST_CONTRAST = 24

@@ -1,4 +1,4 @@
-import { quantile } from './statistics'
+import { quantile, shadeQuantiles } from './statistics'
 
 export interface Glyph {
   character: string
@@ -13,8 +13,8 @@ export interface Glyph {
 function inkByColumn(brightness: Float32Array, width: number): Float32Array {
   const height = brightness.length / width
   const [top, bottom] = [Math.round(height * 0.18), Math.round(height * 0.82)]
-  const paper = quantile(brightness, 0.5)
-  const isLightOnDark = quantile(brightness, 0.97) - paper > paper - quantile(brightness, 0.03)
+  const [darkest = 0, paper = 0, lightest = 0] = shadeQuantiles(brightness, [0.03, 0.5, 0.97])
+  const isLightOnDark = lightest - paper > paper - darkest
   const ink = new Float32Array(width)
   for (let at = top * width; at < bottom * width; at++) {
     const contrast = ((brightness[at] ?? 0) - paper) * (isLightOnDark ? 1 : -1)

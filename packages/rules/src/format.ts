@@ -39,3 +39,9 @@ export function parseTypedTime(typed: string): string | null {
 export function counted(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`
 }
+
+/** The month, from 1 to 12, whose English name starts with these three or more letters. */
+export function monthNamed(word: string): number | null {
+  const index = MONTH_NAMES.findIndex((name) => word.length >= 3 && name.toLowerCase().startsWith(word.toLowerCase()))
+  return index < 0 ? null : index + 1
+}

@@ -40,6 +40,7 @@ function settle(looks: readonly RecognisedText[]): RecognisedText {
 /** A line of the page, and what each look at it has read. */
 export class PageLine {
   readonly looks: RecognisedText[] = []
+  private nextLook: Promise<RecognisedText> | undefined
 
   constructor(
     readonly region: Region,
@@ -63,15 +64,29 @@ export class PageLine {
     return new Set(this.looks.map(keyOf)).size < this.looks.length
   }
 
-  async lookAgain(): Promise<void> {
+  /** Gives a core that would stand idle a head start. The look counts only once `lookAgain` asks for it. */
+  lookAhead(): void {
     const look = LOOKS[this.looks.length]
-    if (look) this.looks.push(await this.recognise(this.region, look))
+    this.nextLook ??= look && this.recognise(this.region, look)
+    // Nobody may ever ask.
+    this.nextLook?.catch(() => undefined)
+  }
+
+  async lookAgain(): Promise<void> {
+    this.lookAhead()
+    if (this.nextLook) this.looks.push(await this.nextLook)
+    this.nextLook = undefined
   }
 }
 
-export const lookAt = (lines: readonly PageLine[]): Promise<unknown> =>
+const LINES_AHEAD = 2
+
+export function lookAt(lines: readonly PageLine[], likelyNext: readonly PageLine[] = []): Promise<unknown> {
   // Longest first, so that the cores finish together.
-  Promise.all([...lines].sort((a, b) => b.aspect - a.aspect).map((line) => line.lookAgain()))
+  const looks = [...lines].sort((a, b) => b.aspect - a.aspect).map((line) => line.lookAgain())
+  for (const line of likelyNext.slice(0, LINES_AHEAD)) line.lookAhead()
+  return Promise.all(looks)
+}
 
 const SAMPLE_LINES = 4
 const CLEARLY_UPRIGHT = 0.88
@@ -84,9 +99,13 @@ export async function uprightLines(page: Page, recognise: Recognise): Promise<Pa
       .filter(({ aspect }) => aspect > 3.5 && aspect < 14)
       .sort((a, b) => b.region.height - a.region.height)
       .slice(0, SAMPLE_LINES)
-    await lookAt(sample)
+    lines.sort((a, b) => a.box.y - b.box.y)
+    await lookAt(
+      sample,
+      lines.filter((line) => line.aspect > 2 && !sample.includes(line)),
+    )
     const confidence = sample.reduce((sum, line) => sum + meanConfidence(line.read), 0) / Math.max(1, sample.length)
-    return { lines: lines.sort((a, b) => a.box.y - b.box.y), confidence }
+    return { lines, confidence }
   }
   const asFound = await tryOut(page.lines, page.angle)
   if (asFound.confidence > CLEARLY_UPRIGHT) return asFound.lines

@@ -10,7 +10,7 @@ const MOST_DOUBTFUL_LINES = 10
 const ZONE_ROW_ASPECT = 13
 const DATE_ASPECTS = { from: 3.2, to: 11 }
 const GENDER_ASPECT = 6.5
-const BATCH_LINES = 6
+const BATCH_LINES = 3
 const CERTAIN = 0.96
 
 const isUnread = ({ looks }: PageLine): boolean => looks.length === 0
@@ -56,7 +56,7 @@ export async function readPage(all: readonly PageLine[], options: ReadOptions): 
   // The upper half is read whole, so that no line of a name is left out.
   let batch = isZoneGood ? BATCH_LINES : Math.ceil(waiting.length / 2)
   while (waiting.length > 0) {
-    await lookAt(waiting.splice(0, batch))
+    await lookAt(waiting.splice(0, batch), waiting)
     traced = trace()
     if (isComplete(traced)) break
     batch = BATCH_LINES

@@ -20,7 +20,7 @@ import { canConfirm, NO_PROGRESS, type Progress, withFrame } from './progress'
 import { venueReferences } from './references'
 
 /** A turned face scores low, but a turn by a plainly different head must not count. */
-const OWN_TURN_SCORE = 40
+const OWN_TURN_SCORE = 50
 
 const hashOf = (frame: Uint8Array): string => createHash('sha256').update(frame).digest('base64url')
 

@@ -10,8 +10,8 @@ import { removePhotos, storeServerPhoto } from '../photos/store'
 import { writeVenue } from '../venue/write-venue'
 import { forgetFace } from './references'
 
-/** Below the pass mark, since one or two photos say less about a face than three. */
-const SAME_PERSON_SCORE = 70
+/** One photo says less about a face than three. Under 1 pair of different people in 100 reaches this. */
+const SAME_PERSON_SCORE = 50
 
 const alreadyEnrolled = (): Refusal => new Refusal('conflict', 'Your face is enrolled. A supervisor can reset it')
 

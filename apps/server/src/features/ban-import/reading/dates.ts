@@ -1,5 +1,5 @@
 import type { DateOrder } from '@venue-door/protocol/routes/ban-import'
-import { addDays, isRealDate, MONTH_NAMES } from '@venue-door/rules'
+import { addDays, isRealDate, monthNamed } from '@venue-door/rules'
 
 const SPREADSHEET_DAY_ZERO = '1899-12-30'
 const TIME_OF_DAY = /[\st,]+\d{1,2}:\d\d.*$/
@@ -11,9 +11,8 @@ const CLEAR_MAJORITY = 4
 export type DateReadings = Record<DateOrder, string | null>
 
 function dateOf(year: string, month: string, day: string, latestYear: number): string | null {
-  const named = MONTH_NAMES.findIndex((name) => month.length >= 3 && name.toLowerCase().startsWith(month))
   const fullYear = year.length === 2 ? latestYear - ((latestYear - Number(year)) % 100) : year
-  const date = `${fullYear}-${String(named >= 0 ? named + 1 : month).padStart(2, '0')}-${day.padStart(2, '0')}`
+  const date = `${fullYear}-${String(monthNamed(month) ?? month).padStart(2, '0')}-${day.padStart(2, '0')}`
   return isRealDate(date) ? date : null
 }
 
