@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os'
 import type { PhotoReading, ReadOptions } from '@venue-door/id-reader'
 import { readPhoto } from '@venue-door/id-reader/photo'
+import type { RunModel } from '@venue-door/ocr'
 import * as runtime from 'onnxruntime-web'
 import sharp from 'sharp'
 import { findCode, loadCodeDecoder } from '../apps/phone/src/platform/id-reading/workers/find-code'
@@ -14,10 +15,20 @@ export type ReadImage = (image: Buffer, options: ReadOptions) => Promise<PhotoRe
 
 /** The web app's reading code and models, with sharp decoding images in the browser's place. */
 export async function openNodeReader(): Promise<ReadImage> {
-  const { detector, recogniser, codeDecoder } = readerBinaries()
+  const { detector, recogniser, skimmer, codeDecoder } = readerBinaries()
   runtime.env.wasm.numThreads = Math.min(MOST_THREADS, availableParallelism())
   await loadCodeDecoder(Uint8Array.from(codeDecoder).buffer)
-  const models = { detect: await openModel(runtime, detector), recognise: await openModel(runtime, recogniser) }
+  // The runtime's runs share one stack, so overlapping ones corrupt each other.
+  let lastRun: Promise<unknown> = Promise.resolve()
+  async function open(bytes: Uint8Array): Promise<RunModel> {
+    const run = await openModel(runtime, bytes)
+    return (input) => {
+      const running = lastRun.then(() => run(input))
+      lastRun = running.catch(() => undefined)
+      return running
+    }
+  }
+  const models = { detect: await open(detector), recognise: await open(recogniser), skim: await open(skimmer) }
   return async (image, options) => {
     const { data, info } = await sharp(image)
       .autoOrient()

@@ -14,11 +14,15 @@ export const STOCK_MODELS = {
 }
 
 /** The models and WebAssembly that the reader loads. */
-export function readerBinaries(): Record<'detector' | 'recogniser' | 'runtime' | 'codeDecoder', Uint8Array> {
+export function readerBinaries(): Record<
+  'detector' | 'recogniser' | 'skimmer' | 'runtime' | 'codeDecoder',
+  Uint8Array
+> {
   const dictionary = readFileSync(STOCK_MODELS.dictionaryPath, 'utf8')
   return {
     detector: slimDetector(readFileSync(STOCK_MODELS.detectionPath)),
     recogniser: slimRecogniser(readFileSync(STOCK_MODELS.recognitionPath), dictionary, ALPHABET),
+    skimmer: slimRecogniser(readFileSync(STOCK_MODELS.recognitionPath), dictionary, ALPHABET, { isQuantised: true }),
     runtime: readFileSync(resolve('onnxruntime-web/ort-wasm-simd-threaded.wasm')),
     codeDecoder: readFileSync(resolve('zxing-wasm/reader/zxing_reader.wasm')),
   }

@@ -12,6 +12,7 @@ export async function browserUser(page, server, account) {
   const context = page.context()
   const faults = []
   page.on('pageerror', (error) => faults.push(error.message))
+  page.on('dialog', (dialog) => dialog.accept())
   context.on(
     'request',
     (request) => /^http/.test(request.url()) && !request.url().startsWith(server.url) && faults.push(request.url()),

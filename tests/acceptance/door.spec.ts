@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
-import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer'
 import { expect } from '@playwright/test'
 import { venueRoute } from '@venue-door/protocol/routes/venue'
+import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer'
 import { createSetupToken } from '../../apps/server/src/features/accounts/setup'
 import { jpeg, PASSWORD } from '../../apps/server/test/harness'
 import { SAMPLES, test } from './door'
@@ -127,8 +127,12 @@ test('with the camera denied, Manual Entry takes its photo from the system picke
     .toMatchObject([{ method: 'manual', dob: '1998-07-03', facePhotoPath: null, idPhotoPath: expect.any(String) }])
 })
 
-test("a licence's barcode is read live, and with large text the verdict and both buttons stay in view", async ({ page, door }) => {
-  const payload = '@\n\u001e\rANSI 636014080102DL00410100ZC01410010DLDAQD1234567\nDCSQUILL\nDACMARA\nDBB07031998\nDBA07032035\nDBC2\nDCGUSA\r'
+test("a licence's barcode is read live, and with large text the verdict and both buttons stay in view", async ({
+  page,
+  door,
+}) => {
+  const payload =
+    '@\n\u001e\rANSI 636014080102DL00410100ZC01410010DLDAQD1234567\nDCSQUILL\nDACMARA\nDBB07031998\nDBA07032035\nDBC2\nDCGUSA\r'
   await prepareZXingModule({ overrides: { wasmBinary: readFileSync(WRITER_WASM) }, fireImmediately: true })
   const { svg } = await writeBarcode(payload, { format: 'PDF417', scale: 4 })
   await door.open()
@@ -136,9 +140,80 @@ test("a licence's barcode is read live, and with large text the verdict and both
   await door.show(svg)
   await door.takeFace()
   await door.see('Born 3 July 1998')
-  for (const part of [page.getByText('CLEAR', { exact: true }), door.button('Deny'), door.button('Allow entry'), door.button('+Entry')]) {
+  for (const part of [
+    page.getByText('CLEAR', { exact: true }),
+    door.button('Deny'),
+    door.button('Allow entry'),
+    door.button('+Entry'),
+  ]) {
     await expect(part).toBeInViewport({ ratio: 1 })
   }
   await door.tap('Allow entry')
-  await expect.poll(door.entries).toMatchObject([{ method: 'barcode', idNumber: 'D1234567', gender: 'F', issuer: 'US-CA' }])
+  await expect
+    .poll(door.entries)
+    .toMatchObject([{ method: 'barcode', idNumber: 'D1234567', gender: 'F', issuer: 'US-CA' }])
+})
+
+test('a ban hit stays on the entry when it was typed and then edited away, and Enter twice passes no confirmation', async ({
+  page,
+  server,
+  door,
+}) => {
+  const ban = await server.addBan(door.supervisor)
+  await door.open()
+  await door.scan(underage)
+  for (const [idNumber, verdict] of [
+    ['A123', 'BANNED'],
+    ['A124', 'UNDERAGE'],
+  ]) {
+    await door.tap('Edit details')
+    await door.fill({ 'ID number': idNumber })
+    await door.tap('Continue')
+    await door.see(verdict)
+  }
+  await door.tap('Add ID photo')
+  await door.tap('Take ID photo')
+  await door.button('Allow entry').press('Enter')
+  await expect(door.button('Allow anyway')).toBeVisible()
+  await page.keyboard.press('Enter')
+  await door.tap('Allow anyway')
+  await expect
+    .poll(door.entries)
+    .toMatchObject([{ method: 'qr', idPhotoPath: expect.any(String), editedAwayBanIds: [ban.id] }])
+})
+
+test("a denial keeps what was typed, and never takes the next patron's code", async ({ page, door }) => {
+  await door.open()
+  await door.tap('Deny')
+  await door.showCode(clean)
+  await door.tap('No ID')
+  await door.takeFace()
+  await door.tap('Edit details')
+  await door.fill({ Name: 'Mara Quill', Expiry: 'soon' })
+  await door.tap('Deny')
+  await page.goBack()
+  await door.miss('Why is entry denied?')
+  await door.tap('Deny')
+  await door.tap('Behaviour')
+  await expect.poll(door.entries).toMatchObject([
+    { fullName: 'Mara Quill', dob: clean.dob, idExpiry: null },
+    { fullName: '', denyReason: 'No ID' },
+  ])
+})
+
+test('a camera that fails once can be tried again, and one that never answers leaves Manual Entry', async ({
+  page,
+  door,
+}) => {
+  await page.addInitScript(() => Object.assign(window, { isCameraDenied: true }))
+  await door.open()
+  await door.see('The camera is not available')
+  await page.evaluate(() => Object.assign(window, { isCameraDenied: false }))
+  await door.tap('Try the camera again')
+  await door.scan(clean)
+  await door.tap('Start again')
+  await door.tab('Bans')
+  await page.evaluate(() => Object.assign(navigator.mediaDevices, { getUserMedia: () => new Promise(() => undefined) }))
+  await door.tab('Check')
+  await expect(door.button('Manual Entry')).toBeVisible()
 })

@@ -62,4 +62,3 @@ test('a photographed card is read after opening with no network, following the h
   await door.tap('Take ID photo')
   await expect(page.getByLabel('Name', { exact: true })).toHaveValue(clean.name, { timeout: 40_000 })
 })
-

@@ -17,7 +17,9 @@ export interface CliOptions {
 }
 
 export function startCli(args: string[], { env, nodeOptions = [], isBuilt }: CliOptions = {}) {
-  const node = isBuilt ? [...nodeOptions, 'dist/server/cli.js'] : ['--import', 'tsx', ...nodeOptions, 'apps/server/src/cli.ts']
+  const node = isBuilt
+    ? [...nodeOptions, 'dist/server/cli.js']
+    : ['--import', 'tsx', ...nodeOptions, 'apps/server/src/cli.ts']
   const child = spawn(process.execPath, [...node, ...args], {
     cwd: ROOT,
     env: { ...process.env, DATABASE_URL: '', BACKUP_PASSPHRASE: '', ...env },

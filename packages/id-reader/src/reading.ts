@@ -41,7 +41,7 @@ export interface ReadOptions {
 }
 
 /** Anything but `ok` explains why fields are missing, and is worth a retake. */
-export type PhotoQuality = 'ok' | 'too_dark' | 'blurred'
+export type PhotoQuality = 'ok' | 'too_dark' | 'blurred' | 'unclear'
 
 export interface PhotoReading {
   reading: IdReading

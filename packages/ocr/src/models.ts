@@ -10,4 +10,6 @@ export type RunModel = (input: Tensor) => Promise<Tensor>
 export interface Models {
   detect: RunModel
   recognise: RunModel
+  /** The recogniser in 8-bit arithmetic: a third faster, and a little worse on poor print. */
+  skim: RunModel
 }

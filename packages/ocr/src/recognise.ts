@@ -1,11 +1,12 @@
 import { ALPHABET } from './alphabet'
-import type { RunModel, Tensor } from './models'
+import type { Models, Tensor } from './models'
 import { brightnessOf, type Picture, stretchContrast } from './picture'
 import type { Region } from './region'
 import { findWordGaps, type Glyph } from './word-gaps'
 
 /** How a line is shown to the recogniser. Different looks make different mistakes. */
 export interface Look {
+  model: 'skim' | 'recognise'
   /** 32 costs under half of 48. */
   heightPx: 32 | 48
   /** Widens the letters, which keeps narrow and doubled ones apart. */
@@ -51,14 +52,14 @@ function decode({ data, dims }: Tensor): Glyph[] {
   return glyphs
 }
 
-export async function recognise(run: RunModel, picture: Picture, line: Region, look: Look): Promise<RecognisedText> {
+export async function recognise(models: Models, picture: Picture, line: Region, look: Look): Promise<RecognisedText> {
   const region = { ...line, width: line.width + 2 * look.margin * line.height, height: line.height * look.crop }
   const height = look.heightPx
   const steps = Math.round(((region.width / region.height) * height * look.stretch) / STEP_PX)
   const width = Math.min(MOST_WIDTH_PX, Math.max(3, steps) * STEP_PX)
   const data = stretchContrast(picture.sample(region, width, height), 1)
   const brightness = brightnessOf(data)
-  const glyphs = decode(await run({ data, dims: [1, 3, height, width] }))
+  const glyphs = decode(await models[look.model]({ data, dims: [1, 3, height, width] }))
   const gaps = findWordGaps(glyphs, brightness, width)
   const characters = glyphs.flatMap((glyph, at) => (gaps[at] ? [{ character: ' ', confidence: 1 }, glyph] : [glyph]))
   return {

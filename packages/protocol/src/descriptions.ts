@@ -1,7 +1,7 @@
 /** Sentences about records, shared by screens, PDFs and spreadsheets. */
 import { type Calendar, formatInstant, formatShortDate, isRealDate, MINUTE_MS } from '@venue-door/rules'
-import { FIELD_LABELS } from './labels'
-import type { Correction, Incident, IncidentAddition, PatronEntry, ShiftEvent } from './records'
+import { FIELD_LABELS, MARK_LABELS } from './labels'
+import type { Correction, Incident, IncidentAddition, Mark, PatronEntry, ShiftEvent } from './records'
 
 export function entryName({ fullName, detailsErasedAt }: Pick<PatronEntry, 'fullName' | 'detailsErasedAt'>): string {
   return fullName || (detailsErasedAt ? 'Details erased' : 'No ID')
@@ -10,6 +10,11 @@ export function entryName({ fullName, detailsErasedAt }: Pick<PatronEntry, 'full
 export function describeOutcome({ outcome, denyReason }: PatronEntry): string {
   return outcome === 'allowed' ? 'Allowed' : `Denied: ${denyReason ?? 'no reason given'}`
 }
+
+export const describeMarks = (marks: readonly Mark[]): string => marks.map((mark) => MARK_LABELS[mark]).join('. ')
+
+/** Follows a note or a sign-off that arrived in an unusual way. */
+export const markedAs = ({ marks }: IncidentAddition): string => (marks.length > 0 ? ` (${describeMarks(marks)})` : '')
 
 export function describeChanges(calendar: Calendar, { changes }: Correction): string {
   const inWords = (field: string, value: string | null): string => {

@@ -22,8 +22,12 @@ export const MARK_LABELS: Record<Mark, string> = {
   guard_disabled: 'Arrived after the guard was disabled',
   sent_on_behalf: "Sent by a supervisor on the guard's behalf",
   device_revoked: 'Arrived from a revoked phone',
+  old_password: 'Arrived from a sign-in that a new password had ended',
   admitted_while_banned: 'Admitted while a ban was on its way',
 }
+
+/** Offered at the door. Any other reason was typed, and may name someone. */
+export const USUAL_DENY_REASONS = ['No ID', 'Underage', 'Intoxicated', 'Banned', 'ID not accepted', 'Behaviour']
 
 export const METHOD_LABELS: Record<EntryMethod, string> = {
   qr: 'QR code',

@@ -112,9 +112,9 @@ export function newIncident(command: Command<'incident.record'>, origin: Origin)
 
 export function newIncidentAddition(
   command: Command<'incident.note' | 'incident.signOff'>,
-  { guardId }: Origin,
+  { guardId, marks }: Origin,
 ): IncidentAddition {
-  const addition = { id: command.localId, guardId, at: command.at }
+  const addition = { id: command.localId, guardId, at: command.at, marks: [...marks] }
   return command.type === 'incident.note'
     ? { ...addition, kind: 'note', text: command.data.text }
     : { ...addition, kind: 'sign_off', text: '' }

@@ -37,6 +37,7 @@ export const Mark = z.enum([
   'guard_disabled',
   'sent_on_behalf',
   'device_revoked',
+  'old_password',
   'admitted_while_banned',
 ])
 
@@ -195,6 +196,7 @@ export const IncidentAddition = z.object({
   kind: z.enum(['note', 'sign_off']),
   text: z.string(),
   at: instant,
+  marks: z.array(Mark),
 })
 
 export const Incident = z.object({

@@ -21,6 +21,8 @@ export function makeNode(opType: string, input: string[], output: string, attrib
   return NodeProto.create({ name: output, opType, input, output: [output], attribute })
 }
 
+export const TO_FLOAT: Attributes = { to: { int: TensorProto.DataType.FLOAT } }
+
 function ofAnyShape({ name }: Onnx.IValueInfoProto): Onnx.IValueInfoProto {
   return { name, type: { tensorType: { elemType: TensorProto.DataType.FLOAT } } }
 }
@@ -29,6 +31,7 @@ function ofAnyShape({ name }: Onnx.IValueInfoProto): Onnx.IValueInfoProto {
 export class OnnxGraph {
   nodes: GraphNode[] = []
   readonly weights = new Map<string, Weights>()
+  readonly #integers: Onnx.ITensorProto[] = []
   readonly #model: Onnx.ModelProto
 
   constructor(bytes: Uint8Array) {
@@ -40,6 +43,24 @@ export class OnnxGraph {
         const values = new Float32Array(Uint8Array.from(tensor.rawData ?? []).buffer)
         this.weights.set(outputOf(node), { dims: (tensor.dims ?? []).map(Number), values })
       }
+    }
+  }
+
+  addBytes(name: string, dims: number[], values: Uint8Array): void {
+    this.#integers.push({ name, dims, dataType: TensorProto.DataType.UINT8, rawData: values })
+  }
+
+  /** From operator set 9 to 11, which has quantisation. Of what the recogniser uses, only Slice changed between them. */
+  raiseOperatorSet(): void {
+    this.#model.opsetImport = [{ domain: '', version: 11 }]
+    for (const node of this.nodes.filter(({ opType }) => opType === 'Slice')) {
+      for (const part of ['starts', 'ends', 'axes']) {
+        const int64Data = node.attribute.find(({ name }) => name === part)?.ints ?? []
+        const name = `${outputOf(node)}.${part}`
+        this.#integers.push({ name, dims: [int64Data.length], dataType: TensorProto.DataType.INT64, int64Data })
+        node.input.push(name)
+      }
+      node.attribute = []
     }
   }
 
@@ -79,7 +100,7 @@ export class OnnxGraph {
   /** Large weights are stored as 16-bit integers and a scale, which halves the file. The runtime expands them on loading. */
   encode(): Uint8Array {
     const used = new Set(this.nodes.flatMap((node) => node.input))
-    const initializer: Onnx.ITensorProto[] = []
+    const initializer = [...this.#integers]
     const expansions: GraphNode[] = []
     const store = (name: string, dims: number[], values: Float32Array | Int16Array) => {
       const dataType = values instanceof Int16Array ? TensorProto.DataType.INT16 : TensorProto.DataType.FLOAT
@@ -88,7 +109,12 @@ export class OnnxGraph {
     for (const [name, { dims, values }] of this.weights) {
       if (!used.has(name)) continue
       if (values.length < 20_000) {
-        store(name, dims, values)
+        // Many processors are far slower with numbers that are all but zero.
+        store(
+          name,
+          dims,
+          values.map((value) => (Math.abs(value) < 1e-20 ? 0 : value)),
+        )
         continue
       }
       const step = values.reduce((most, value) => Math.max(most, Math.abs(value)), 0) / 32_767
@@ -99,7 +125,7 @@ export class OnnxGraph {
       )
       store(`${name}.step`, [], Float32Array.of(step))
       expansions.push(
-        makeNode('Cast', [`${name}.steps`], `${name}.float`, { to: { int: TensorProto.DataType.FLOAT } }),
+        makeNode('Cast', [`${name}.steps`], `${name}.float`, TO_FLOAT),
         makeNode('Mul', [`${name}.float`, `${name}.step`], name),
       )
     }

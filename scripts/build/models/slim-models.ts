@@ -1,4 +1,5 @@
 import { type GraphNode, makeNode, OnnxGraph, outputOf } from './onnx-graph'
+import { quantiseWideConvs } from './quantise'
 
 /** `x * scale + shift`, as the two nodes that follow `node`. PP-OCR's backbone has such a pair around each activation. */
 function affineAfter(graph: OnnxGraph, node: GraphNode) {
@@ -91,7 +92,12 @@ function keepClasses(graph: OnnxGraph, classes: number[]): void {
 }
 
 /** The recogniser, with its 6,625 mostly Chinese classes cut down to the blank and then `alphabet`, in that order. */
-export function slimRecogniser(model: Uint8Array, dictionary: string, alphabet: string): Uint8Array {
+export function slimRecogniser(
+  model: Uint8Array,
+  dictionary: string,
+  alphabet: string,
+  { isQuantised = false } = {},
+): Uint8Array {
   const graph = new OnnxGraph(model)
   const characters = ['', ...dictionary.split('\n'), ' ']
   const classes = ['', ...alphabet].map((character) => characters.indexOf(character))
@@ -99,5 +105,6 @@ export function slimRecogniser(model: Uint8Array, dictionary: string, alphabet: 
   foldBackbone(graph)
   acceptAnyHeight(graph)
   keepClasses(graph, classes)
+  if (isQuantised) quantiseWideConvs(graph)
   return graph.encode()
 }

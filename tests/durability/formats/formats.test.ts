@@ -15,7 +15,9 @@ const FIXTURES = join(import.meta.dirname, 'fixtures')
 test.each(readdirSync(FIXTURES))('%s opens whole', async (name) => {
   const folder = mkdtempSync(join(tmpdir(), 'venue-door-formats-'))
   onTestFinished(() => rmSync(folder, { recursive: true }))
-  execFileSync('tar', ['-x', '--no-same-owner', '-C', folder], { input: brotliDecompressSync(readFileSync(join(FIXTURES, name))) })
+  execFileSync('tar', ['-x', '--no-same-owner', '-C', folder], {
+    input: brotliDecompressSync(readFileSync(join(FIXTURES, name))),
+  })
   const { records, unsentId, secrets } = JSON.parse(readFileSync(join(folder, 'expected.json'), 'utf8'))
   expect(Object.keys(records.photos)).toHaveLength(9)
 
@@ -32,7 +34,9 @@ test.each(readdirSync(FIXTURES))('%s opens whole', async (name) => {
     phone.wire = OFFLINE
     await phone.open()
     expect(phone.state.sync).toMatchObject({ unsentCount: 1, pendingPhotoCount: 2 })
-    expect(phone.client.assess({ fullName: 'A B', dob: '1990-01-01', idNumber: BAN.idNumber, idExpiry: null }).gate).toBe('blocked')
+    expect(
+      phone.client.assess({ fullName: 'A B', dob: '1990-01-01', idNumber: BAN.idNumber, idExpiry: null }).gate,
+    ).toBe('blocked')
     await phone.reconnect()
     await phone.client.close()
     const { entries, photos } = await readEverything(server)

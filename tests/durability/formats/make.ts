@@ -34,7 +34,9 @@ for (const decision of ['approve', 'reject'] as const) {
   await phone.client.call(decideBanRoute, { params, body: { decision, note: 'Seen on camera' } })
 }
 await supervisor.call(correctEntryRoute, { params: { id }, body: { idNumber: 'X1', reason: 'Misread' } })
-await supervisor.call(recordPoliceRequestRoute, { body: { requester: 'Sgt Dray', reference: 'E1', fromAt: '2026-07-20T10:00:00Z', toAt: START } })
+await supervisor.call(recordPoliceRequestRoute, {
+  body: { requester: 'Sgt Dray', reference: 'E1', fromAt: '2026-07-20T10:00:00Z', toAt: START },
+})
 await phone.client.syncNow()
 phone.wire = OFFLINE
 const unsentId = await phone.allow({ fullName: 'Mara Quill', idNumber: 'Q1' }, [photo, photo])

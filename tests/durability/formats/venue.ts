@@ -29,7 +29,9 @@ export async function openVenue(dataDir: string) {
 
 /** Everything that a supervisor can read, with each photo's hash. */
 export async function readEverything(server) {
-  const { accessToken } = await server.nobody.call(loginRoute, { body: { email: EMAIL, password: PASSWORD, deviceId: 'desk' } })
+  const { accessToken } = await server.nobody.call(loginRoute, {
+    body: { email: EMAIL, password: PASSWORD, deviceId: 'desk' },
+  })
   const supervisor = server.withToken(accessToken)
   const { venue, changes } = await supervisor.pull()
   const { items } = await supervisor.call(entriesRoute)

@@ -14,7 +14,8 @@ type None = Record<never, never>
 
 export type Tabs = {
   Dashboard: None
-  'Entry Log': None
+  /** A new value goes back to tonight, with no search. */
+  'Entry Log': { resetAt?: string }
   'Check Patron': None
   Bans: { segment?: BanSegment }
   Settings: None

@@ -5,7 +5,6 @@ import type { Route, RouteInput, RouteOutput } from '@venue-door/protocol'
 import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { ShownContext, useClient, useClientState } from './client'
 
-const RELOAD_GAP_MS = 1_000
 const TYPING_PAUSE_MS = 300
 
 export interface Loading {
@@ -23,6 +22,7 @@ interface Options {
   enabled?: boolean
   /** For searches, which are audited, and for what is too heavy to load at each change. */
   loadsOnce?: boolean
+  reloadGapMs?: number
 }
 
 interface Query {
@@ -31,11 +31,14 @@ interface Query {
   refetch(): unknown
 }
 
-function useLive({ isLoading, error, refetch }: Query, { enabled = true, loadsOnce = false }: Options): Loading {
+function useLive(
+  { isLoading, error, refetch }: Query,
+  { enabled = true, loadsOnce = false, reloadGapMs = 1_000 }: Options,
+): Loading {
   const isOnline = useClientState(({ sync }) => sync.connection === 'online')
   const version = useClientState(({ sync }) => (loadsOnce ? 0 : sync.version))
   const isLive = useContext(ShownContext) && enabled && isOnline
-  const loaded = useRef({ version, atMs: 0 })
+  const loaded = useRef({ version, atMs: -Infinity })
   const reloadIfStale = useEffectEvent(() => {
     if (loaded.current.version === version && !(error instanceof Unreachable)) return
     loaded.current = { version, atMs: performance.now() }
@@ -44,7 +47,7 @@ function useLive({ isLoading, error, refetch }: Query, { enabled = true, loadsOn
   // biome-ignore lint/correctness/useExhaustiveDependencies: a new version is what calls for a reload.
   useEffect(() => {
     if (!isLive) return
-    const timer = setTimeout(reloadIfStale, loaded.current.atMs + RELOAD_GAP_MS - performance.now())
+    const timer = setTimeout(reloadIfStale, Math.max(0, loaded.current.atMs + reloadGapMs - performance.now()))
     return () => clearTimeout(timer)
   }, [isLive, version])
   return { isLoading, error: error?.message ?? null, reload: () => void refetch() }

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react'
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
+import { useBrowserBack } from '../navigation/use-browser-back'
 import { useAction } from '../session/use-action'
 import { Banner, Button } from './controls'
 import { Text } from './text'
@@ -24,23 +25,29 @@ function Shield(): ReactNode {
     const timer = setTimeout(() => setIsUp(false), DOUBLE_TAP_MS)
     return () => clearTimeout(timer)
   }, [])
-  return isUp && <View style={StyleSheet.absoluteFill} />
+  // Phones drop a view that has nothing but a position, unless told not to.
+  return isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />
 }
 
 interface DialogProps {
   title: string
   closeLabel?: string
   onClose(): void
+  /** While something typed would be lost, only the dialog's own button closes it. */
+  isHeldOpen?: boolean
   children: ReactNode
 }
 
-export function Dialog({ title, closeLabel = 'Go back', onClose, children }: DialogProps): ReactNode {
+export function Dialog({ title, closeLabel = 'Go back', onClose, isHeldOpen, children }: DialogProps): ReactNode {
+  const dismiss = (): void => void (isHeldOpen || onClose())
+  useBrowserBack(dismiss)
   const sheet = { flexGrow: 0, maxWidth: 520, backgroundColor: colors.ground, borderWidth: 1, borderColor: colors.rule }
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose}>
+    <Modal transparent aria-label={title} onRequestClose={dismiss}>
       <SafeAreaView style={[layout.fill, { backgroundColor: colors.scrim }]}>
         <KeyboardAvoidingView behavior="padding" style={[layout.fill, { justifyContent: 'center' }]}>
-          <ScrollView keyboardShouldPersistTaps="handled" style={[layout.column, sheet]}>
+          {/* It takes the first focus, so that a second press of Enter lands on no button. */}
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={[layout.column, sheet]}>
             <AfterDoubleTap>
               <View style={layout.stack}>
                 <Text role="heading" kind="title">

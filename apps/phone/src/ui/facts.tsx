@@ -1,4 +1,4 @@
-import { type Correction, describeChanges, MARK_LABELS, type Mark } from '@venue-door/protocol'
+import { type Correction, describeChanges } from '@venue-door/protocol'
 import { formatInstant } from '@venue-door/rules'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -22,8 +22,6 @@ export function Facts({ facts }: { facts: Record<string, string | false | null |
       </View>
     ))
 }
-
-export const describeMarks = (marks: readonly Mark[]): string => marks.map((mark) => MARK_LABELS[mark]).join('. ')
 
 /** Something that a guard said or did, with who and when. */
 export function Signed({ guardId, at, children }: { guardId: string; at: string; children: string }): ReactNode {

@@ -12,6 +12,8 @@ import {
 } from 'react-hook-form'
 import type { z } from 'zod'
 import { GoContext } from '../navigation/routes'
+import { system } from '../platform/system'
+import { useIsReadOnly } from '../session/client'
 import { useAction } from '../session/use-action'
 import { Banner, Button } from './controls'
 import { Dialog } from './dialog'
@@ -77,6 +79,8 @@ export function FormScreen<Typed extends FieldValues, Parsed>({
     go?.guardLeaving(isDirty ? (leave) => setLeaving({ leave }) : null)
     return () => go?.guardLeaving(null)
   }, [go, isDirty])
+  useEffect(() => (isDirty ? system.askBeforeUnload() : undefined), [isDirty])
+  const isReadOnly = useIsReadOnly() && go !== null
   return (
     <Screen
       title={props.title}
@@ -88,7 +92,7 @@ export function FormScreen<Typed extends FieldValues, Parsed>({
       <Scroll>
         <LabelsContext value={labels}>{props.children}</LabelsContext>
       </Scroll>
-      <Banner tone="stop">{problem}</Banner>
+      <Banner tone="stop">{isReadOnly ? 'Read-only: nothing can be saved until you sign in again' : problem}</Banner>
       {leaving && (
         <Dialog title="Discard what you entered?" closeLabel="Keep editing" onClose={() => setLeaving(null)}>
           <Button label="Discard" tone="stop" isDoorSize onPress={() => leaveBy(leaving.leave)} />
@@ -102,9 +106,9 @@ export function FormDialog<Typed extends FieldValues, Parsed>({
   onClose,
   ...props
 }: FormProps<Typed, Parsed> & { onClose(): void }): ReactNode {
-  const { labels, isBusy, problem, submit } = useSubmission(props, onClose)
+  const { labels, isBusy, isDirty, problem, submit } = useSubmission(props, onClose)
   return (
-    <Dialog title={props.title} closeLabel="Cancel" onClose={onClose}>
+    <Dialog title={props.title} closeLabel="Cancel" isHeldOpen={isDirty} onClose={onClose}>
       <LabelsContext value={labels}>{props.children}</LabelsContext>
       <Banner tone="stop">{problem}</Banner>
       <Button label={props.submitLabel} tone="sign" isDoorSize disabled={isBusy} onPress={submit} />

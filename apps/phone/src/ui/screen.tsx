@@ -3,6 +3,7 @@ import { type ReactNode, useContext } from 'react'
 import { FlatList, type FlatListProps, KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { GoContext } from '../navigation/routes'
+import { useBrowserBack } from '../navigation/use-browser-back'
 import type { Loading, RemoteList } from '../session/use-remote'
 import { Banner, Button } from './controls'
 import { Text } from './text'
@@ -20,6 +21,7 @@ interface ScreenProps {
 export function Screen({ title, onBack, actions, children }: ScreenProps): ReactNode {
   const go = useContext(GoContext)
   const back = onBack === undefined ? go?.back : onBack
+  useBrowserBack(back)
   const isTab = go?.back === null
   const band = { backgroundColor: colors.sign, minHeight: 56, gap: 0, paddingLeft: back ? 0 : 12, paddingRight: 12 }
   return (

@@ -23,11 +23,9 @@ export const OTHER_SCRIPTS: Font[] = [
   noto('KR', /\p{sc=Hangul}/u),
   { ...noto('Arabic', /\p{scx=Arabic}/u), isRightToLeft: true },
   { ...noto('Hebrew', /\p{sc=Hebrew}/u), isRightToLeft: true },
-  noto('Thai', /\p{sc=Thai}/u),
-  noto('Devanagari', /\p{scx=Devanagari}/u),
-  noto('Bengali', /\p{sc=Bengali}/u),
-  noto('Gurmukhi', /\p{sc=Gurmukhi}/u),
-  noto('Tamil', /\p{sc=Tamil}/u),
+  ...'Devanagari Bengali Gurmukhi Gujarati Tamil Telugu Kannada Malayalam Sinhala Thai Lao Khmer Myanmar Armenian Georgian Ethiopic'
+    .split(' ')
+    .map((script) => noto(script, new RegExp(`\\p{sc=${script}}`, 'u'))),
 ]
 
 const files = new Map<Font, string>()

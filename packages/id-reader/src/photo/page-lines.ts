@@ -4,9 +4,9 @@ import { lettersAndDigits, plainCapitals } from '../text'
 
 /** A quick look first. The later ones cost more, and are kept for lines that matter. */
 const LOOKS: readonly Look[] = [
-  { heightPx: 32, stretch: 1.15, margin: 0.05, crop: 1 },
-  { heightPx: 32, stretch: 1.5, margin: 0.15, crop: 0.92 },
-  { heightPx: 48, stretch: 1.45, margin: 0.1, crop: 0.8 },
+  { model: 'skim', heightPx: 32, stretch: 1.15, margin: 0.05, crop: 1 },
+  { model: 'recognise', heightPx: 32, stretch: 1.5, margin: 0.15, crop: 0.92 },
+  { model: 'recognise', heightPx: 48, stretch: 1.45, margin: 0.1, crop: 0.8 },
 ]
 /** The confidence left in a character that two equally good looks read differently. */
 const DISPUTED = 0.5
@@ -34,7 +34,16 @@ function settle(looks: readonly RecognisedText[]): RecognisedText {
       ({ text, confidences }) =>
         /\d/.test(text.charAt(at)) && text[at] !== best.text[at] && (confidences[at] ?? 0) > 0.7,
     )
-  return { ...best, confidences: best.confidences.map((confidence, at) => (isDisputed(at) ? DISPUTED : confidence)) }
+  // A character that another look read the same way is as sure as the surer of them.
+  const surest = (confidence: number, at: number): number =>
+    Math.max(
+      confidence,
+      ...rivals.map(({ text, confidences }) => (text[at] === best.text[at] ? (confidences[at] ?? 0) : 0)),
+    )
+  return {
+    ...best,
+    confidences: best.confidences.map((confidence, at) => (isDisputed(at) ? DISPUTED : surest(confidence, at))),
+  }
 }
 
 /** A line of the page, and what each look at it has read. */

@@ -34,11 +34,13 @@ export async function readPhoto(
   // Anyone can make a QR, so one stuck on a card must not speak over the card's own print.
   if (fromCode?.source === 'barcode' && hasEssentials(fromCode)) return { reading: fromCode, quality: 'ok' }
 
-  const read = async (found: Page) =>
-    readPage(await uprightLines(found, (line, look) => recognise(models.recognise, picture, line, look)), options)
-  let reading = await read(page)
-  if (!hasEssentials(reading))
-    reading = fuller(reading, await read(await findTextClosely(models.detect, picture, page)))
+  const read = async (found: Page, using: Models) =>
+    readPage(await uprightLines(found, (line, look) => recognise(using, picture, line, look)), options)
+  let reading = await read(page, models)
+  if (!hasEssentials(reading)) {
+    const unhurried = { ...models, skim: models.recognise }
+    reading = fuller(reading, await read(await findTextClosely(models.detect, picture, page), unhurried))
+  }
   if (fromCode && !reading.fields.dob) reading = fromCode
   if (hasEssentials(reading)) return { reading, quality: 'ok' }
   const part = page.lines.length > 2 ? enclose(page.lines, page.angle, 0) : picture.whole

@@ -39,7 +39,7 @@ export type PoliceRequest = z.infer<typeof PoliceRequest>
 export const recordPoliceRequestRoute = defineRoute({
   method: 'POST',
   path: '/police-requests',
-  summary: "Record a police request, which places a legal hold on the window's entries and their photos",
+  summary: "Record a police request, which places a legal hold on the window's entries and photos",
   access: 'supervisor',
   body: z.object({
     requester: requiredText(LIMITS.shortTextLength, 'Enter the officer and station'),

@@ -10,6 +10,8 @@ export const REVIEW_LABELS = {
   guard_disabled: MARK_LABELS.guard_disabled,
   sent_on_behalf: MARK_LABELS.sent_on_behalf,
   device_revoked: MARK_LABELS.device_revoked,
+  old_password: MARK_LABELS.old_password,
+  long_shift: 'The shift is so long that a clock-off may have been forgotten',
   self_confirmed: 'A supervisor confirmed their own attendance',
   no_head_turn: 'The face check saw no head turn',
 } as const
@@ -17,6 +19,8 @@ export type ReviewCause = keyof typeof REVIEW_LABELS
 
 export const ReviewItem = z.object({
   id: z.string(),
+  /** What to open: for a note or a sign-off, its incident. */
+  recordId: z.string(),
   kind: z.enum(['entry', 'ban', 'inspection', 'incident', 'count', 'shift']),
   title: z.string(),
   guardId: z.string(),

@@ -5,7 +5,7 @@ import { LIMITS } from '../limits'
 import { Correction, type Guard, ShiftEvent } from '../records'
 import { defineRoute } from '../route'
 
-const LONGEST_LIKELY_SHIFT_MS = 14 * HOUR_MS
+export const LONGEST_LIKELY_SHIFT_MS = 14 * HOUR_MS
 
 export function forgotToClockOff({ onDuty, lastShiftEventAt }: Guard, now: string): boolean {
   return onDuty && Date.parse(now) - Date.parse(lastShiftEventAt ?? now) > LONGEST_LIKELY_SHIFT_MS

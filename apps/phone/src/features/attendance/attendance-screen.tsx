@@ -1,15 +1,17 @@
 import { askSupervisorRoute } from '@venue-door/protocol/routes/attendance'
-import { type ReactNode, useCallback, useEffect, useEffectEvent, useState } from 'react'
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react'
 import { View } from 'react-native'
 import { useGo } from '../../navigation/routes'
-import { system } from '../../platform/system'
+import { useCameraStatus } from '../../platform/camera/use-camera-status'
 import { toasts } from '../../platform/toasts'
 import { useClient, useClientState, useIsSupervisor, useMe } from '../../session/client'
 import { useAction } from '../../session/use-action'
+import { CameraRemedies } from '../../ui/camera-remedies'
 import { Banner, Button } from '../../ui/controls'
 import { DialogButton } from '../../ui/dialog'
 import { Screen, Scroll } from '../../ui/screen'
 import { Text } from '../../ui/text'
+import { SignOutButton } from '../settings/sign-out-button'
 import { ConfirmShiftDialog } from '../shifts/confirm-shift-dialog'
 import { Enrolment } from './enrolment'
 import { FaceCheck } from './face-check'
@@ -50,9 +52,10 @@ export function AttendanceScreen(): ReactNode {
       !['online', 'connecting'].includes(sync.connection) ||
       (session.status === 'signed-in' && session.mode !== 'full'),
   )
-  const [cameraStatus, setCameraStatus] = useState<'ready' | 'denied'>()
+  const [isCameraOn, setIsCameraOn] = useState(false)
+  const camera = useCameraStatus(isCameraOn)
   const [wantsFace, setWantsFace] = useState(false)
-  const onCameraDenied = useCallback(() => setCameraStatus('denied'), [])
+
   const { run, isBusy, error } = useAction()
 
   const wayOut = !isClockingOff && (
@@ -64,6 +67,8 @@ export function AttendanceScreen(): ReactNode {
   const faceButton = <Button label="Use the face check" onPress={() => setWantsFace(true)} />
   const isEnrolled = me.faceRefPaths.length > 0
   const isEnrolling = !isEnrolled && (wantsFace || (me.faceConsent !== 'declined' && !me.askedSupervisorAt))
+
+  const lent = { status: camera.status, onStatus: camera.onStatus, onShown: setIsCameraOn }
 
   function body(): ReactNode {
     if (isCutOff) {
@@ -93,32 +98,20 @@ export function AttendanceScreen(): ReactNode {
         </Notice>
       )
     }
-    if (cameraStatus === 'denied') {
-      const where = system.openSettings
-        ? "the phone's settings"
-        : "the browser's settings for this site, behind the icon beside its address"
+    if (camera.status === 'denied') {
       return (
         <Notice
           title="The camera is not available"
-          detail={`Attendance compares your face with your enrolled photos, so it needs the front camera. Allow it in ${where}.`}
+          detail="Attendance compares your face with your enrolled photos, so it needs the front camera."
         >
-          {system.openSettings && <Button label="Open settings" onPress={system.openSettings} />}
-          <Button label="Try again" onPress={() => setCameraStatus(undefined)} />
+          <CameraRemedies onRetry={camera.retry} />
           {askButton}
           {wayOut}
         </Notice>
       )
     }
-    if (isEnrolled) return <FaceCheck onCameraDenied={onCameraDenied} askButton={askButton} wayOut={wayOut} />
-    if (isEnrolling)
-      return (
-        <Enrolment
-          cameraStatus={cameraStatus}
-          onCameraStatus={setCameraStatus}
-          onDeclined={() => setWantsFace(false)}
-          wayOut={wayOut}
-        />
-      )
+    if (isEnrolled) return <FaceCheck camera={lent} askButton={askButton} wayOut={wayOut} />
+    if (isEnrolling) return <Enrolment camera={lent} onDeclined={() => setWantsFace(false)} wayOut={wayOut} />
     return (
       <Notice title="A supervisor confirms your shifts" detail="You have declined the face check.">
         {askButton}
@@ -138,7 +131,7 @@ export function AttendanceScreen(): ReactNode {
       <Banner tone="stop">{error}</Banner>
       {!mayGoBack && (
         <View style={{ paddingHorizontal: 12, paddingBottom: 12 }}>
-          <Button label="Sign out" onPress={() => run(client.signOut)} />
+          <SignOutButton />
         </View>
       )}
     </Screen>

@@ -14,19 +14,21 @@ import { Banner, Button } from '../../ui/controls'
 import { Scroll } from '../../ui/screen'
 import { Text } from '../../ui/text'
 import { layout } from '../../ui/theme'
-import { FaceCamera } from './face-camera'
+import { FaceCamera, type LentCamera } from './face-camera'
+
+/** At a door too dark for any photo to pass, the guard must still be able to work. */
+const PROBLEMS_BEFORE_WAY_OUT = 3
 
 interface Props {
-  cameraStatus: 'ready' | 'denied' | undefined
-  onCameraStatus(status: 'ready' | 'denied'): void
+  camera: LentCamera
   onDeclined(): void
   /** "Continue without clocking on", for when the server fails. */
   wayOut: ReactNode
 }
 
-export function Enrolment({ cameraStatus, onCameraStatus, onDeclined, wayOut }: Props): ReactNode {
+export function Enrolment({ camera, onDeclined, wayOut }: Props): ReactNode {
   const client = useClient()
-  const camera = useRef<CameraHandle>(null)
+  const lens = useRef<CameraHandle>(null)
   const [progress, setProgress] = useState<{ photoCount: number; problem: FaceProblem | null } | null>(null)
   const { run, isBusy, error } = useAction()
   const answer = (consent: 'given' | 'declined'): Promise<void> =>
@@ -35,19 +37,22 @@ export function Enrolment({ cameraStatus, onCameraStatus, onDeclined, wayOut }: 
       if (consent === 'given') setProgress({ photoCount: 0, problem: null })
       else onDeclined()
     })
+  const [problemCount, setProblemCount] = useState(0)
   const shoot = (): Promise<void> =>
-    run(
-      async () =>
-        camera.current && setProgress(await client.call(enrolPhotoRoute, { body: await camera.current.takeFrame() })),
-    )
+    run(async () => {
+      if (!lens.current) return
+      const result = await client.call(enrolPhotoRoute, { body: await lens.current.takeFrame() })
+      setProgress(result)
+      if (result.problem) setProblemCount(problemCount + 1)
+    })
 
   const photoNumber = Math.min((progress?.photoCount ?? 0) + 1, ATTENDANCE.referenceCount)
   return (
     <>
       {progress ? (
         <FaceCamera
-          ref={camera}
-          onStatus={onCameraStatus}
+          ref={lens}
+          camera={camera}
           advice={progress.problem ? FACE_ADVICE[progress.problem] : 'Look straight at the camera, in good light'}
         />
       ) : (
@@ -71,7 +76,7 @@ export function Enrolment({ cameraStatus, onCameraStatus, onDeclined, wayOut }: 
               label={`Take photo ${photoNumber} of ${ATTENDANCE.referenceCount}`}
               tone="sign"
               isDoorSize
-              disabled={isBusy || cameraStatus !== 'ready'}
+              disabled={isBusy || camera.status !== 'ready'}
               onPress={shoot}
             />
             {progress.problem && <Button label="Start over" onPress={() => setProgress(null)} />}
@@ -82,7 +87,7 @@ export function Enrolment({ cameraStatus, onCameraStatus, onDeclined, wayOut }: 
             <Button label="I decline" disabled={isBusy} onPress={() => answer('declined')} />
           </>
         )}
-        {error && wayOut}
+        {(error || camera.status === 'silent' || problemCount >= PROBLEMS_BEFORE_WAY_OUT) && wayOut}
       </View>
     </>
   )

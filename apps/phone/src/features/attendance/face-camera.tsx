@@ -1,19 +1,28 @@
-import { useKeepAwake } from 'expo-keep-awake'
 import { type ReactNode, useEffect } from 'react'
 import { View } from 'react-native'
 import { Camera } from '../../platform/camera'
 import type { CameraProps } from '../../platform/camera/types'
+import type { CameraStatus } from '../../platform/camera/use-camera-status'
 import { system } from '../../platform/system'
 import { Text } from '../../ui/text'
 import { colors, layout } from '../../ui/theme'
 
+/** The attendance screen keeps the camera's status, since a denial replaces whatever was showing the camera. */
+export type LentCamera = Pick<CameraStatus, 'status' | 'onStatus'> & { onShown(isShown: boolean): void }
+
+interface Props extends Pick<CameraProps, 'ref'> {
+  camera: LentCamera
+  advice: string
+  score?: string
+}
+
 /** The front camera on a white screen, which is the only light at many doors. */
-export function FaceCamera({
-  advice,
-  score,
-  ...camera
-}: Pick<CameraProps, 'ref' | 'onStatus'> & { advice: string; score?: string }): ReactNode {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+export function FaceCamera({ ref, camera: { status, onStatus, onShown }, advice, score }: Props): ReactNode {
+  useEffect(() => {
+    onShown(true)
+    return () => onShown(false)
+  }, [onShown])
+
   useEffect(() => {
     const brightening = system.brighten()
     return () => void brightening.then((restore) => restore())
@@ -30,7 +39,7 @@ export function FaceCamera({
           backgroundColor: colors.raised,
         }}
       >
-        <Camera {...camera} isFront />
+        <Camera ref={ref} onStatus={onStatus} isFront />
       </View>
       {score && (
         <Text kind="numeral" testID="score" color={colors.ground} style={{ fontSize: 48, lineHeight: 52 }}>
@@ -38,7 +47,7 @@ export function FaceCamera({
         </Text>
       )}
       <Text role="status" kind="strong" color={colors.ground} style={{ minHeight: 48, textAlign: 'center' }}>
-        {advice}
+        {status === 'silent' ? 'The camera has not started. Allow it if you are asked' : advice}
       </Text>
     </View>
   )

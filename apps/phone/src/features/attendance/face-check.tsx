@@ -1,7 +1,7 @@
 import { LIMITS, text } from '@venue-door/protocol'
 import { ATTENDANCE, FACE_ADVICE, type FrameResult } from '@venue-door/protocol/routes/attendance'
 import { useMachine } from '@xstate/react'
-import { type ReactNode, useCallback, useRef, useState } from 'react'
+import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { View } from 'react-native'
 import type { CameraHandle } from '../../platform/camera/types'
 import { useClient, useMe } from '../../session/client'
@@ -10,7 +10,7 @@ import { DialogButton } from '../../ui/dialog'
 import { Prompt } from '../../ui/prompt'
 import { SHARE_ROW } from '../../ui/screen'
 import { layout } from '../../ui/theme'
-import { FaceCamera } from './face-camera'
+import { FaceCamera, type LentCamera } from './face-camera'
 import { attendanceMachine } from './machine'
 
 function adviceFor(result: FrameResult | null, hasHeld: boolean): string {
@@ -23,23 +23,23 @@ function adviceFor(result: FrameResult | null, hasHeld: boolean): string {
 }
 
 interface Props {
-  onCameraDenied(): void
+  camera: LentCamera
   askButton: ReactNode
   wayOut: ReactNode
 }
 
-export function FaceCheck({ onCameraDenied, askButton, wayOut }: Props): ReactNode {
+export function FaceCheck({ camera, askButton, wayOut }: Props): ReactNode {
   const client = useClient()
   const me = useMe()
-  const camera = useRef<CameraHandle>(null)
+  const lens = useRef<CameraHandle>(null)
   const [numberWorn, setNumberWorn] = useState(me.numberWorn)
-  const takeFrame = async (): Promise<Uint8Array> => (camera.current as CameraHandle).takeFrame()
+  const takeFrame = async (): Promise<Uint8Array> => (lens.current as CameraHandle).takeFrame()
   const [state, send] = useMachine(attendanceMachine, { input: { client, takeFrame } })
-  const onStatus = useCallback(
-    (status: 'ready' | 'denied') => (status === 'ready' ? send({ type: 'start' }) : onCameraDenied()),
-    [send, onCameraDenied],
-  )
+  useEffect(() => {
+    if (camera.status === 'ready') send({ type: 'start' })
+  }, [camera.status, send])
   const { result, selfie, failureCount, error } = state.context
+  const isStuck = error !== null || camera.status === 'silent'
   const isPaused = state.matches('failed') || state.matches('lapsed') || state.matches('unavailable')
   const attempt = failureCount > 0 && !selfie ? ` (attempt ${failureCount + 1})` : ''
   const advice = isPaused
@@ -49,10 +49,10 @@ export function FaceCheck({ onCameraDenied, askButton, wayOut }: Props): ReactNo
     : adviceFor(result, selfie !== null) + attempt
   return (
     <>
-      <FaceCamera ref={camera} onStatus={onStatus} advice={advice} score={String(result?.score ?? '–')} />
+      <FaceCamera ref={lens} camera={camera} advice={advice} score={String(result?.score ?? '–')} />
       <Banner tone="stop">{error}</Banner>
       <View style={[layout.stack, { gap: 8 }]}>
-        {(failureCount >= ATTENDANCE.attemptsBeforeHelp || error) && askButton}
+        {(failureCount >= ATTENDANCE.attemptsBeforeHelp || isStuck) && askButton}
         <View style={layout.wrap}>
           {isPaused && <Button label="Try again" isDoorSize onPress={() => send({ type: 'start' })} />}
           {!isPaused && !me.onDuty && (
@@ -79,7 +79,7 @@ export function FaceCheck({ onCameraDenied, askButton, wayOut }: Props): ReactNo
             onPress={() => send({ type: 'confirm', numberWorn })}
           />
         </View>
-        {error && wayOut}
+        {isStuck && wayOut}
       </View>
     </>
   )

@@ -1,13 +1,13 @@
-import { type BanRecord, REASON_LABELS } from '@venue-door/protocol'
+import { type BanRecord, describeMarks, REASON_LABELS } from '@venue-door/protocol'
 import { banRoute } from '@venue-door/protocol/routes/bans'
 import { formatDate, formatInstant } from '@venue-door/rules'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import type { Routes } from '../../navigation/routes'
-import { guardName, useIsSupervisor, useView } from '../../session/client'
+import { guardName, useIsSupervisor, useMe, useView } from '../../session/client'
 import { DeleteOwnButton } from '../../session/delete-own-button'
 import { useRemote } from '../../session/use-remote'
-import { Section } from '../../ui/controls'
-import { describeMarks, Facts, Signed, Trail } from '../../ui/facts'
+import { Banner, Section } from '../../ui/controls'
+import { Facts, Signed, Trail } from '../../ui/facts'
 import { Gallery, numbered } from '../../ui/gallery'
 import { LoadStatus, Screen, Scroll } from '../../ui/screen'
 import { Decisions } from './decisions'
@@ -21,6 +21,9 @@ export function BanScreen({ id }: Routes['Ban']): ReactNode {
   const live = view.bans.find((ban) => ban.id === id)
   const remote = useRemote(banRoute, { params: { id } }, { enabled: !view.unsentIds.has(id) })
   const ban = live ?? remote.data
+  const me = useMe()
+  const [openedAs] = useState(ban?.status)
+  const overtakenBy = openedAs && ban?.status !== openedAs && ban?.decidedBy !== me.id && ban?.decidedBy
   if (!ban) {
     return (
       <Screen title="Ban">
@@ -45,6 +48,9 @@ export function BanScreen({ id }: Routes['Ban']): ReactNode {
   }
   return (
     <Screen title={ban.patronName} actions={live && isSupervisor && <Decisions ban={live} />}>
+      <Banner tone="caution">
+        {overtakenBy && `${guardName(view, overtakenBy)} has just decided this: it is ${ban.status}`}
+      </Banner>
       <Scroll>
         <Gallery photos={numbered(ban.evidencePaths)} pendingPaths={ban.pendingPhotoPaths} />
         <Facts facts={facts} />

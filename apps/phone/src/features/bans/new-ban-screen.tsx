@@ -1,3 +1,4 @@
+import { parseTypedDate } from '@venue-door/id-reader'
 import { BanKind, LIMITS, Refusal } from '@venue-door/protocol'
 import { addMonths, localDate } from '@venue-door/rules'
 import { type ReactNode, useEffect, useState } from 'react'
@@ -9,7 +10,7 @@ import { useClient, useView } from '../../session/client'
 import { ChoiceField, DateField } from '../../ui/fields'
 import { FormScreen, useTypedForm } from '../../ui/form'
 import { FormPhoto, Photos, PhotosField } from '../../ui/photos-field'
-import { dateAsTyped, OptionalDate } from '../../ui/typed'
+import { dateAsTyped } from '../../ui/typed'
 import { BanFields, BanFieldsForm, type TypedBan } from './ban-fields'
 
 const KINDS = { ban: 'Ban request', warning: 'Warning' }
@@ -18,7 +19,7 @@ const NewBanForm = BanFieldsForm.extend({
   kind: BanKind,
   photos: Photos.refine(({ length }) => length > 0, 'Add at least one photo'),
   length: z.string('Choose a length'),
-  lastDay: OptionalDate,
+  lastDay: z.string().transform(parseTypedDate),
 })
 
 export function NewBanScreen({ patron, description = '' }: Routes['New ban']): ReactNode {

@@ -6,28 +6,35 @@ import X from 'lucide-react-native/icons/x'
 import { type ReactNode, useContext, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { CameraHandle } from '../../platform/camera/types'
+import { useCameraStatus } from '../../platform/camera/use-camera-status'
 import { pickPhoto } from '../../platform/photo-picker'
 import { ShownContext, useClient, useIsReadOnly } from '../../session/client'
 import { useAction } from '../../session/use-action'
+import { CameraRemedies } from '../../ui/camera-remedies'
 import { Banner, Button } from '../../ui/controls'
 import { AfterDoubleTap } from '../../ui/dialog'
-import { Empty, Screen } from '../../ui/screen'
+import { Screen, Scroll } from '../../ui/screen'
 import { Text } from '../../ui/text'
 import { colors, layout } from '../../ui/theme'
 import { Counter } from '../dashboard/counter'
 import { StatusBanners } from '../dashboard/status-banners'
-import { saveCheck } from './check'
-import { DenyButton } from './deny-button'
+import { type Details, saveCheck } from './check'
+import { DenyDialog } from './deny-dialog'
 import { DetailsForm } from './details-form'
 import { checkMachine } from './machine'
 import { StorageWarning } from './storage-warning'
+import { useFreshCodes } from './use-fresh-codes'
 import { useTorch } from './use-torch'
 import { VerificationCard } from './verification-card'
 import { Viewfinder } from './viewfinder'
 
-const TITLES = { scan: 'Scan a code', idPhoto: 'ID Photo', reading: 'Reading the ID…', face: 'Face photo' }
-/** The last patron's code is ignored until it has been out of view this long. */
-const CODE_REST_MS = 2_000
+const STEPS: Record<string, { title: string; outline?: 'scan' | 'idPhoto' | 'face' }> = {
+  scan: { title: 'Scan a code', outline: 'scan' },
+  idPhoto: { title: 'ID Photo', outline: 'idPhoto' },
+  idCopy: { title: 'ID Photo', outline: 'idPhoto' },
+  reading: { title: 'Reading the ID…' },
+  face: { title: 'Face photo', outline: 'face' },
+}
 
 // Made once, so that React passes over them at each step. They follow the store themselves.
 const BANNERS = <StatusBanners />
@@ -39,52 +46,55 @@ export function CheckPatronScreen(): ReactNode {
   const today = (): string => localDate(client.getState().view?.calendar ?? calendar, client.now())
   const [{ value: step, context: check }, send] = useMachine(checkMachine, { input: { client, today } })
   const camera = useRef<CameraHandle>(null)
-  const lastCode = useRef({ text: '', seenMs: 0 })
-  const [cameraStatus, setCameraStatus] = useState<'ready' | 'denied'>()
+  const draft = useRef<() => Details>(null)
+  const codes = useFreshCodes()
   const torch = useTorch()
+  const [isDenying, setIsDenying] = useState(false)
   const { run, isBusy, error } = useAction({ busyAfterMs: 250 })
-  const isFocused = useContext(ShownContext)
   const isReadOnly = useIsReadOnly()
-  const isDenied = cameraStatus === 'denied'
+  const isShown = useContext(ShownContext) && !isReadOnly
+  const { status, onStatus, retry } = useCameraStatus(isShown)
+  const hasNoCamera = status === 'denied' || status === 'silent'
 
   function onCode(text: string): void {
-    const isRepeat = text === lastCode.current.text && performance.now() - lastCode.current.seenMs < CODE_REST_MS
-    lastCode.current = { text, seenMs: performance.now() }
-    if (!isRepeat) send({ type: 'code', reading: readCode(text, { today: today() }) })
+    if (codes.isFresh(text)) send({ type: 'code', reading: readCode(text, { today: today() }) })
   }
-  function finish(): void {
-    lastCode.current.seenMs = performance.now()
+  function finish(isSaved: boolean): void {
+    // After "Start again" a good code is read again, and one that was not recognised is left alone.
+    codes.rest(isSaved || !check.details)
     send({ type: 'finish' })
   }
-  const save = (denyReason: string | null): Promise<void> =>
-    run(() => saveCheck(client, check, denyReason).then(finish))
+  const discard = (): Promise<void> => run(async () => finish(false))
+  function save(denyReason: string | null): void {
+    const details = draft.current?.() ?? check.details
+    setIsDenying(false)
+    void run(() => saveCheck(client, { ...check, details }, denyReason).then(() => finish(true)))
+  }
   const shoot = (): Promise<void> =>
     run(async () => camera.current && send({ type: 'photo', photo: await camera.current.takeStill() }))
-  const enterManually = (): Promise<void> =>
+  const pickFor = (type: 'manual' | 'photo'): Promise<void> =>
     run(async () => {
       const photo = await pickPhoto()
-      if (photo !== 'cancelled') send({ type: 'manual', photo: photo === 'refused' ? null : photo })
+      if (photo !== 'cancelled') send({ type, photo: photo === 'refused' ? null : photo })
     })
 
   function mainAction(): { label: string; onPress(): void; disabled?: boolean } {
+    const label = step === 'face' ? 'Take face photo' : 'Take ID photo'
     if (step === 'reading') return { label: 'Type instead', onPress: () => send({ type: 'edit' }) }
-    if (isDenied) return { label: 'Manual Entry', onPress: enterManually }
+    if (hasNoCamera && (step === 'face' || step === 'idCopy'))
+      return { label: 'Use the system camera', onPress: () => pickFor('photo') }
+    if (hasNoCamera) return { label: 'Manual Entry', onPress: () => pickFor('manual') }
     if (step === 'scan') return { label: 'Capture ID instead', onPress: () => send({ type: 'captureId' }) }
-    return {
-      label: step === 'face' ? 'Take face photo' : 'Take ID photo',
-      onPress: shoot,
-      disabled: isBusy || !cameraStatus,
-    }
+    return { label, onPress: shoot, disabled: isBusy || status !== 'ready' }
   }
 
-  if (isReadOnly)
-    return (
-      <Screen title="Check Patron">
-        <StatusBanners />
-      </Screen>
-    )
-  const deny = <DenyButton key={check.localId} onDeny={save} />
+  if (isReadOnly) return <Screen title="Check Patron">{BANNERS}</Screen>
+  const deny = (
+    <Button label="Deny" tone="stop" isDoorSize style={{ minWidth: 100 }} onPress={() => setIsDenying(true)} />
+  )
   const isCovered = step === 'details' || step === 'card'
+  const isPhotoOptional =
+    step === 'idCopy' || (step === 'face' && (check.facePhoto !== null || check.method === 'manual'))
   return (
     <Screen>
       {BANNERS}
@@ -96,23 +106,26 @@ export function CheckPatronScreen(): ReactNode {
         <View style={layout.fill} aria-hidden={isCovered}>
           <View style={[layout.row, { paddingLeft: 12, minHeight: 48 }]}>
             <Text role="heading" kind="title" style={layout.fill}>
-              {TITLES[step as keyof typeof TITLES]}
+              {STEPS[step]?.title}
             </Text>
-            {step !== 'scan' && !isCovered && <Button label="Start again" icon={X} hidesLabel onPress={finish} />}
+            {isPhotoOptional && <Button label="Skip" onPress={() => send({ type: 'photo', photo: null })} />}
+            {step !== 'scan' && !isCovered && <Button label="Start again" icon={X} hidesLabel onPress={discard} />}
           </View>
           <View style={layout.fill}>
-            {isDenied && (
-              <Empty>
-                The camera is not available. Allow it in the settings and reopen the app, or use Manual Entry.
-              </Empty>
+            {status === 'denied' && !isCovered && (
+              <Scroll>
+                <Text>The camera is not available. Use Manual Entry meanwhile.</Text>
+                <CameraRemedies onRetry={retry} />
+              </Scroll>
             )}
-            {isFocused && !isDenied && (
+            {isShown && status !== 'denied' && (
               <Viewfinder
                 ref={camera}
                 {...torch}
-                onStatus={setCameraStatus}
-                onCode={step === 'scan' ? onCode : undefined}
-                outline={step === 'scan' || step === 'idPhoto' || step === 'face' ? step : undefined}
+                onStatus={onStatus}
+                // Behind the Deny dialog, the next patron's code would put their name on this denial.
+                onCode={step === 'scan' && !isDenying ? onCode : undefined}
+                outline={STEPS[step]?.outline}
               />
             )}
           </View>
@@ -132,7 +145,9 @@ export function CheckPatronScreen(): ReactNode {
                 check={check}
                 details={check.details}
                 onEdit={() => send({ type: 'edit' })}
-                onDiscard={finish}
+                onAddIdPhoto={() => send({ type: 'addIdPhoto' })}
+                onRetakeFace={() => send({ type: 'retakeFace' })}
+                onDiscard={discard}
                 onAllow={() => save(null)}
               >
                 {deny}
@@ -141,7 +156,9 @@ export function CheckPatronScreen(): ReactNode {
               <DetailsForm
                 check={check}
                 today={today()}
-                onRetake={isDenied ? undefined : () => send({ type: 'captureId' })}
+                draft={draft}
+                onRetake={hasNoCamera ? undefined : () => send({ type: 'captureId' })}
+                onDiscard={discard}
                 onDone={(details) => send({ type: 'details', details })}
               >
                 {deny}
@@ -151,6 +168,7 @@ export function CheckPatronScreen(): ReactNode {
         )}
       </View>
       {COUNTER}
+      {isDenying && <DenyDialog onDeny={save} onClose={() => setIsDenying(false)} />}
     </Screen>
   )
 }

@@ -16,6 +16,8 @@ export interface Check {
   details: Details | null
   idPhoto: Still | null
   facePhoto: Still | null
+  /** Every ban that any reading or typing of this check has matched, so that an edit or a retake cannot hide one. */
+  hitBanIds: string[]
   notice: string | null
 }
 
@@ -28,6 +30,7 @@ export function newCheck(localId: string): Check {
     details: null,
     idPhoto: null,
     facePhoto: null,
+    hitBanIds: [],
     notice: null,
   }
 }
@@ -42,8 +45,15 @@ export function detailsAsRead({ fields }: IdReading): Details {
   }
 }
 
-const bansOf = ({ flags }: Verdict): BanRecord[] =>
-  flags.flatMap((flag) => ('bans' in flag && flag.kind !== 'warning' ? flag.bans : []))
+const banIdsOf = ({ flags }: Verdict): string[] =>
+  flags.flatMap((flag) => ('bans' in flag && flag.kind !== 'warning' ? flag.bans.map(({ id }) => id) : []))
+
+export function withHits(client: DoorClient, { hitBanIds, details, reading }: Check): string[] {
+  const hits = [detailsAsRead(reading), ...(details ? [details] : [])].flatMap((patron) =>
+    banIdsOf(client.assess(patron)),
+  )
+  return [...new Set([...hitBanIds, ...hits])]
+}
 
 /** Empties each date whose day and month order changes the verdict, so that the guard is asked for it. */
 export function withoutDoubtfulDates(client: DoorClient, reading: IdReading): IdReading {
@@ -71,14 +81,15 @@ export async function saveCheck(client: DoorClient, check: Check, denyReason: st
   const flags = verdict.flags
     .map(({ kind }) => kind)
     .filter((kind) => details.dob || (kind !== 'underage' && kind !== 'expiry_unknown'))
-  const hits = bansOf(verdict).map(({ id }) => id)
-  const editedAwayBanIds = bansOf(client.assess(asRead))
-    .map(({ id }) => id)
-    .filter((id) => !hits.includes(id))
+  const hits = banIdsOf(verdict)
+  const editedAwayBanIds = withHits(client, check).filter((id) => !hits.includes(id))
+  // A photo that could not be encoded must not cost the entry.
+  const photos = await Promise.all([idPhoto, facePhoto].map((still) => still?.jpeg.catch(() => null) ?? null))
+  const lacksPhoto = method === 'manual' ? !photos[0] : !photos[1]
   return client.submit({
     localId,
     type: 'entry.record',
-    photos: await Promise.all([idPhoto?.jpeg ?? null, facePhoto?.jpeg ?? null]),
+    photos,
     data: {
       ...details,
       dob: details.dob || null,
@@ -93,7 +104,7 @@ export async function saveCheck(client: DoorClient, check: Check, denyReason: st
       matchedBanId: hits[0] ?? editedAwayBanIds[0] ?? null,
       editedAwayBanIds,
       checkMs: startedAt ? Math.max(0, Date.parse(client.now()) - Date.parse(startedAt)) : null,
-      marks: method === 'manual' && !idPhoto && !denyReason ? ['no_photo'] : [],
+      marks: lacksPhoto && !denyReason ? ['no_photo'] : [],
     },
   })
 }

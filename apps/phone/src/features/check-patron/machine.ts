@@ -3,27 +3,33 @@ import { hasEssentials, type IdReading, readingOf } from '@venue-door/id-reader'
 import { assign, fromPromise, setup } from 'xstate'
 import type { Still } from '../../platform/camera/types'
 import { idReader, type PhotoReading } from '../../platform/id-reading'
-import { type Check, type Details, detailsAsRead, newCheck, withoutDoubtfulDates } from './check'
+import { type Check, type Details, detailsAsRead, newCheck, withHits, withoutDoubtfulDates } from './check'
 
 const HINT_AFTER_MS = 10_000
 const QUALITY_NOTICES = {
   ok: null,
   too_dark: 'Too dark: retake with the torch, or type the details.',
+  unclear: 'Not all could be read: retake closer and with the torch, or type the details.',
   blurred: 'Blurred: hold still and retake, or type the details.',
 }
 
 type Context = Check & { client: DoorClient; today(): string }
 export type CheckEvent =
   | { type: 'code'; reading: IdReading | null }
-  | { type: 'captureId' | 'edit' | 'finish' }
+  | { type: 'captureId' | 'edit' | 'finish' | 'addIdPhoto' | 'retakeFace' }
   | { type: 'manual'; photo: Still | null }
-  | { type: 'photo'; photo: Still }
+  | { type: 'photo'; photo: Still | null }
   | { type: 'details'; details: Details }
 
 const started = ({ client, startedAt }: Context): Partial<Check> => ({
   startedAt: startedAt ?? client.now(),
   notice: null,
 })
+
+function replaced(old: Still | null, taken: Still | null): Still | null {
+  if (taken) old?.release()
+  return taken ?? old
+}
 
 export const checkMachine = setup({
   types: {} as { context: Context; events: CheckEvent; input: Pick<Context, 'client' | 'today'> },
@@ -32,6 +38,7 @@ export const checkMachine = setup({
       idReader.readPhoto((input.idPhoto as Still).source, { today: input.today() }),
     ),
   },
+  actions: { noteHits: assign({ hitBanIds: ({ context }) => withHits(context.client, context) }) },
 }).createMachine({
   context: ({ input }) => ({ ...newCheck(input.client.newId()), ...input }),
   initial: 'scan',
@@ -118,6 +125,7 @@ export const checkMachine = setup({
       },
     },
     details: {
+      entry: 'noteHits',
       on: {
         captureId: 'idPhoto',
         details: { target: 'detailed', actions: assign(({ event }) => ({ details: event.details, notice: null })) },
@@ -129,7 +137,24 @@ export const checkMachine = setup({
         { target: 'face' },
       ],
     },
-    face: { on: { photo: { target: 'card', actions: assign({ facePhoto: ({ event }) => event.photo }) } } },
-    card: { on: { edit: 'details' } },
+    face: {
+      entry: 'noteHits',
+      on: {
+        photo: {
+          target: 'card',
+          actions: assign({ facePhoto: ({ context, event }) => replaced(context.facePhoto, event.photo) }),
+        },
+      },
+    },
+    /** The optional photo of an ID whose details came from its code. */
+    idCopy: {
+      on: {
+        photo: {
+          target: 'card',
+          actions: assign({ idPhoto: ({ context, event }) => replaced(context.idPhoto, event.photo) }),
+        },
+      },
+    },
+    card: { entry: 'noteHits', on: { edit: 'details', retakeFace: 'face', addIdPhoto: 'idCopy' } },
   },
 })

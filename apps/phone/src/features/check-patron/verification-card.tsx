@@ -8,7 +8,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import X from 'lucide-react-native/icons/x'
 import { type ReactNode, useEffect, useState } from 'react'
-import { ScrollView, View } from 'react-native'
+import { Pressable, ScrollView, View } from 'react-native'
 import { useGo } from '../../navigation/routes'
 import { useCalendar, useClient, useClientState } from '../../session/client'
 import { Banner, Button } from '../../ui/controls'
@@ -16,6 +16,7 @@ import { AfterDoubleTap, Dialog } from '../../ui/dialog'
 import { StillPhoto } from '../../ui/photo'
 import { Text } from '../../ui/text'
 import { colors, layout, tones } from '../../ui/theme'
+import { useHoldAnnouncements } from '../dashboard/use-announcements'
 import { type Check, type Details, disagreementIn, type Verdict } from './check'
 import { Findings } from './findings'
 import { useVerdict } from './use-verdict'
@@ -48,15 +49,32 @@ interface Props {
   /** The Deny button. */
   children: ReactNode
   onEdit(): void
+  onAddIdPhoto(): void
+  onRetakeFace(): void
   onAllow(): void
   onDiscard(): void
 }
 
-export function VerificationCard({ check, details, children, onEdit, onAllow, onDiscard }: Props): ReactNode {
+export function VerificationCard({
+  check,
+  details,
+  children,
+  onEdit,
+  onAddIdPhoto,
+  onRetakeFace,
+  onAllow,
+  onDiscard,
+}: Props): ReactNode {
   const client = useClient()
   const go = useGo()
   const calendar = useCalendar()
   const syncedAt = useClientState(({ sync }) => sync.syncedAt)
+  // As the card opened: this patron's own entry must not bring the warning up.
+  const [isFull] = useState(() => {
+    const venue = client.getState().view?.venue
+    return venue !== undefined && venue.occupancy >= venue.capacity
+  })
+  useHoldAnnouncements()
   const [asked, setAsked] = useState<{ flags: string } | null>(null)
   const verdict = useVerdict(check.localId, details)
   const { tone, word } = headline(verdict, syncedAt !== null)
@@ -87,10 +105,21 @@ export function VerificationCard({ check, details, children, onEdit, onAllow, on
       </View>
       <ScrollView contentContainerStyle={[layout.stack, { gap: 6, paddingTop: 8, paddingBottom: 0 }]}>
         <Banner tone="caution">{disagreementIn(check.reading)}</Banner>
+        <Banner tone="caution">{isFull && 'The venue is at capacity'}</Banner>
         <Findings flags={verdict.flags} patron={details} />
         <View style={layout.row}>
-          <StillPhoto still={check.idPhoto} label="ID photo" style={PHOTO} />
-          <StillPhoto still={check.facePhoto} label="Face photo" style={PHOTO} />
+          {check.idPhoto ? (
+            <StillPhoto still={check.idPhoto} label="ID photo" style={PHOTO} />
+          ) : (
+            <Button label="Add ID photo" style={PHOTO} onPress={onAddIdPhoto} />
+          )}
+          {check.facePhoto ? (
+            <Pressable role="button" aria-label="Retake face photo" style={layout.fill} onPress={onRetakeFace}>
+              <StillPhoto still={check.facePhoto} label="Face photo" style={{ height: PHOTO.height }} />
+            </Pressable>
+          ) : (
+            <Button label="Add face photo" style={PHOTO} onPress={onRetakeFace} />
+          )}
         </View>
         <View style={layout.row}>
           <View style={layout.fill}>

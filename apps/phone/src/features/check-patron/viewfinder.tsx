@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake'
 import Flashlight from 'lucide-react-native/icons/flashlight'
 import { type ReactNode, useSyncExternalStore } from 'react'
 import { View } from 'react-native'
@@ -19,7 +18,6 @@ export function Viewfinder({
   onTorch,
   ...camera
 }: CameraProps & { outline?: keyof typeof OUTLINES; onTorch(): void }): ReactNode {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
   const reader = useSyncExternalStore(idReader.subscribe, idReader.getStatus)
   return (
     <>

@@ -60,7 +60,7 @@ function Board({ title, detail, count, onPress }: TileProps): ReactNode {
 
 function SupervisorRows(): ReactNode {
   const go = useGo()
-  const { data } = useRemote(reviewRoute, { query: {} })
+  const { data } = useRemote(reviewRoute, { query: {} }, { reloadGapMs: 10_000 })
   return (
     <>
       <Tile
@@ -100,7 +100,7 @@ export function DashboardScreen(): ReactNode {
             title="Today's entries"
             detail={formatNight(night)}
             count={counts.entries}
-            onPress={() => go.toTab('Entry Log')}
+            onPress={() => go.toTab('Entry Log', { resetAt: client.now() })}
           />
           <Board title="Inside now" count={venue.occupancy} onPress={() => go.to('Inside now')} />
           <Board

@@ -2,6 +2,7 @@ import { formatInstant } from '@venue-door/rules'
 import type { ReactNode } from 'react'
 import { useCalendar, useClientState, useIsReadOnly } from '../../session/client'
 import { Banner } from '../../ui/controls'
+import { SignOutButton } from '../settings/sign-out-button'
 
 export function StatusBanners(): ReactNode {
   const calendar = useCalendar()
@@ -19,9 +20,8 @@ export function StatusBanners(): ReactNode {
       </Banner>
       <Banner tone="caution">{clockWarning !== null && "This phone's clock is wrong. Check its date and time."}</Banner>
       <Banner>{isDoorOnly && 'Door work only, until the server has confirmed your PIN.'}</Banner>
-      <Banner tone="stop">
-        {isReadOnly && 'Read-only: your session has ended. Sign out in Settings, and sign in again.'}
-      </Banner>
+      <Banner tone="stop">{isReadOnly && 'Read-only: your session has ended.'}</Banner>
+      {isReadOnly && <SignOutButton label="Sign in again" />}
     </>
   )
 }

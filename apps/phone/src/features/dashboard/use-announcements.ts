@@ -21,11 +21,22 @@ function announce(before: ClientState, after: ClientState): void {
   if (askingCount(after) > askingCount(before)) toasts.show('A guard is waiting in the Guard Portal')
 }
 
+let holdCount = 0
+
+/** While a verdict is on the screen, no toast covers it. What changed meanwhile is announced afterwards. */
+export function useHoldAnnouncements(): void {
+  useEffect(() => {
+    holdCount++
+    return () => void holdCount--
+  }, [])
+}
+
 export function useAnnouncements(): void {
   const client = useClient()
   useEffect(() => {
     let last = client.getState()
     return client.subscribe(() => {
+      if (holdCount > 0) return
       const before = last
       last = client.getState()
       announce(before, last)

@@ -4,7 +4,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import ListIcon from 'lucide-react-native/icons/list'
 import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
-import { useGo } from '../../navigation/routes'
+import { type Tabs, useGo } from '../../navigation/routes'
 import { guardName, useView } from '../../session/client'
 import { Button, Row } from '../../ui/controls'
 import { Field } from '../../ui/fields'
@@ -30,7 +30,11 @@ function EntryRow({ entry }: { entry: PatronEntry }): ReactNode {
   )
 }
 
-export function EntryLogScreen(): ReactNode {
+export function EntryLogScreen({ resetAt }: Tabs['Entry Log']): ReactNode {
+  return <EntryLog key={resetAt} />
+}
+
+function EntryLog(): ReactNode {
   const tonight = useView().night
   const picker = useNight()
   const [query, setQuery] = useState('')

@@ -1,4 +1,11 @@
-import { describeOutcome, entryName, FLAG_LABELS, METHOD_LABELS, type PatronEntry } from '@venue-door/protocol'
+import {
+  describeMarks,
+  describeOutcome,
+  entryName,
+  FLAG_LABELS,
+  METHOD_LABELS,
+  type PatronEntry,
+} from '@venue-door/protocol'
 import { entryRoute } from '@venue-door/protocol/routes/entries'
 import { formatDate, formatInstant } from '@venue-door/rules'
 import type { ReactNode } from 'react'
@@ -7,7 +14,7 @@ import { guardName, useIsSupervisor, useView } from '../../session/client'
 import { useRemote } from '../../session/use-remote'
 import { Button } from '../../ui/controls'
 import { DialogButton } from '../../ui/dialog'
-import { describeMarks, Facts, Trail } from '../../ui/facts'
+import { Facts, Trail } from '../../ui/facts'
 import { Gallery } from '../../ui/gallery'
 import { LoadStatus, Screen, Scroll, SHARE_ROW } from '../../ui/screen'
 import { ClearNamesakeButton } from '../bans/clear-namesake'

@@ -1,16 +1,18 @@
-import { COMMAND_DATA, type Incident, involvedIn, signOffBy } from '@venue-door/protocol'
+import { COMMAND_DATA, describeMarks, type Incident, involvedIn, markedAs, signOffBy } from '@venue-door/protocol'
+import { incidentRoute } from '@venue-door/protocol/routes/earlier'
 import { entryRoute } from '@venue-door/protocol/routes/entries'
 import { formatInstant } from '@venue-door/rules'
 import type { ReactNode } from 'react'
 import { type Routes, useGo } from '../../navigation/routes'
 import { guardName, useClient, useMe, useView } from '../../session/client'
 import { useAction } from '../../session/use-action'
+import { useRemote } from '../../session/use-remote'
 import { Banner, Button, Row, Section } from '../../ui/controls'
 import { DialogButton } from '../../ui/dialog'
-import { describeMarks, Facts, Signed } from '../../ui/facts'
+import { Facts, Signed } from '../../ui/facts'
 import { Gallery, numbered } from '../../ui/gallery'
 import { Prompt } from '../../ui/prompt'
-import { Empty, Rows, Screen, Scroll, SHARE_ROW } from '../../ui/screen'
+import { LoadStatus, Rows, Screen, Scroll, SHARE_ROW } from '../../ui/screen'
 import { patronOf } from '../bans/patron-of'
 import { incidentTitle } from './incidents-screen'
 import { awaitsSignOff } from './sign-off'
@@ -51,17 +53,19 @@ export function IncidentScreen({ id }: Routes['Incident']): ReactNode {
   const view = useView()
   const me = useMe()
   const { run, error } = useAction()
-  const incident = view.incidents.find((other) => other.id === id)
+  const held = view.incidents.find((other) => other.id === id)
+  const remote = useRemote(incidentRoute, { params: { id } }, { enabled: !held })
+  const incident = held ?? remote.data
   if (!incident) {
     return (
       <Screen title="Incident">
-        <Empty>This is too old to be on the phone. It is under Registers and exports</Empty>
+        <LoadStatus of={remote} />
       </Screen>
     )
   }
   const signOffs = involvedIn(incident).map((guardId) => {
     const signOff = signOffBy(incident, guardId)
-    return `${guardName(view, guardId)}: ${signOff ? `signed ${formatInstant(view.calendar, signOff.at)}` : 'not signed'}`
+    return `${guardName(view, guardId)}: ${signOff ? `signed ${formatInstant(view.calendar, signOff.at)}${markedAs(signOff)}` : 'not signed'}`
   })
   const facts = {
     Time: formatInstant(view.calendar, incident.happenedAt),
@@ -105,7 +109,7 @@ export function IncidentScreen({ id }: Routes['Incident']): ReactNode {
         {notes.length > 0 && <Section title="Added later" />}
         {notes.map((note) => (
           <Signed key={note.id} guardId={note.guardId} at={note.at}>
-            {note.text}
+            {note.text + markedAs(note)}
           </Signed>
         ))}
       </Scroll>

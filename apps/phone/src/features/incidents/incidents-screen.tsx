@@ -1,13 +1,15 @@
 import { INCIDENT_LABELS, type Incident } from '@venue-door/protocol'
+import { incidentsRoute } from '@venue-door/protocol/routes/earlier'
 import { formatInstant } from '@venue-door/rules'
 import type { ReactNode } from 'react'
 import { useGo } from '../../navigation/routes'
 import { useMe, useView } from '../../session/client'
+import { useRemoteList } from '../../session/use-remote'
 import { Button, Row } from '../../ui/controls'
 import { List, Screen, SHARE_ROW } from '../../ui/screen'
 import { Text } from '../../ui/text'
 import { colors } from '../../ui/theme'
-import { OlderRecordsNote } from '../reports/older-records-note'
+import { useEarlier } from '../reports/use-earlier'
 import { awaitsSignOff } from './sign-off'
 
 export const incidentTitle = ({ number, kind }: Incident): string =>
@@ -17,12 +19,14 @@ export function IncidentsScreen(): ReactNode {
   const go = useGo()
   const me = useMe()
   const { incidents, calendar } = useView()
+  const { showsAll, footer } = useEarlier()
+  const all = useRemoteList(incidentsRoute, {}, { enabled: showsAll })
   return (
     <Screen
       title="Incidents"
       actions={<Button label="New incident" tone="sign" style={SHARE_ROW} onPress={() => go.to('New incident')} />}
     >
-      <List of={incidents} whenEmpty="No incidents recorded" ListFooterComponent={OlderRecordsNote}>
+      <List of={showsAll ? all : incidents} whenEmpty="No incidents recorded" ListFooterComponent={footer}>
         {(incident) => (
           <Row
             title={incidentTitle(incident)}

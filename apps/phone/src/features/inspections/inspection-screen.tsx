@@ -1,20 +1,24 @@
+import { describeMarks } from '@venue-door/protocol'
+import { inspectionRoute } from '@venue-door/protocol/routes/earlier'
 import { formatInstant } from '@venue-door/rules'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import type { Routes } from '../../navigation/routes'
 import { guardName, useView } from '../../session/client'
 import { DeleteOwnButton } from '../../session/delete-own-button'
-import { describeMarks, Facts } from '../../ui/facts'
+import { useRemote } from '../../session/use-remote'
+import { Facts } from '../../ui/facts'
 import { Gallery, numbered } from '../../ui/gallery'
-import { Empty, Screen, Scroll } from '../../ui/screen'
+import { Empty, LoadStatus, Screen, Scroll } from '../../ui/screen'
 
 export function InspectionScreen({ id }: Routes['Inspection']): ReactNode {
   const view = useView()
-  const inspection = view.inspections.find((other) => other.id === id)
+  const held = view.inspections.find((other) => other.id === id)
+  const [wasHeld] = useState(held !== undefined)
+  const remote = useRemote(inspectionRoute, { params: { id } }, { enabled: !wasHeld })
+  const inspection = held ?? remote.data
   if (!inspection) {
     return (
-      <Screen title="Inspection">
-        <Empty>This has been deleted, or is too old to be on the phone</Empty>
-      </Screen>
+      <Screen title="Inspection">{wasHeld ? <Empty>This has been deleted</Empty> : <LoadStatus of={remote} />}</Screen>
     )
   }
   const facts = {

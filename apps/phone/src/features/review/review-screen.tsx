@@ -20,7 +20,7 @@ const SCREEN_FOR = {
 } as const
 
 function Item({
-  item: { id, kind, title, causes, guardId, at },
+  item: { id, recordId, kind, title, causes, guardId, at },
   onReviewed,
 }: {
   item: ReviewItem
@@ -39,7 +39,7 @@ function Item({
       </Text>
       <Banner tone="stop">{error}</Banner>
       <View style={layout.wrap}>
-        {kind !== 'count' && <Button label="Open" onPress={() => go.to(SCREEN_FOR[kind], { id })} />}
+        {kind !== 'count' && <Button label="Open" onPress={() => go.to(SCREEN_FOR[kind], { id: recordId })} />}
         <Button
           label="Mark as seen"
           disabled={isBusy}

@@ -6,41 +6,17 @@ import { z } from 'zod'
 import { useGo } from '../../navigation/routes'
 import { toasts } from '../../platform/toasts'
 import { useClient, useClientState, useIsSupervisor, useMe, useView } from '../../session/client'
-import { useAction } from '../../session/use-action'
-import { Banner, Button, Row, Section } from '../../ui/controls'
+import { Row, Section } from '../../ui/controls'
 import { ConfirmDialog } from '../../ui/dialog'
 import { Facts } from '../../ui/facts'
 import { Prompt } from '../../ui/prompt'
 import { Rows, Screen, Scroll } from '../../ui/screen'
 import { TypedNumber } from '../../ui/typed'
 import { BackupsRow } from './backups-screen'
+import { SignOutButton } from './sign-out-button'
 
 const HEAD_COUNT_HINT = 'Enter the number of people inside'
 const HeadCount = TypedNumber.pipe(z.int(HEAD_COUNT_HINT).min(0, HEAD_COUNT_HINT).max(LIMITS.capacity, HEAD_COUNT_HINT))
-
-function SignOutButton(): ReactNode {
-  const client = useClient()
-  const wouldStrandDoor = useClientState(
-    ({ sync, knownGuards }) => sync.connection !== 'online' && knownGuards.every(({ isLocked }) => isLocked),
-  )
-  const [isAsking, setIsAsking] = useState(false)
-  const { run, error } = useAction()
-  return (
-    <>
-      <Banner tone="stop">{error}</Banner>
-      <Button label="Sign out" isDoorSize onPress={() => (wouldStrandDoor ? setIsAsking(true) : run(client.signOut))} />
-      {isAsking && (
-        <ConfirmDialog
-          title="Nobody could take over"
-          detail="This phone is offline and no guard has a PIN on it, so it cannot check anyone until the connection is back. Unsent records are kept."
-          action="Sign out anyway"
-          onConfirm={client.signOut}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
-    </>
-  )
-}
 
 export function SettingsScreen(): ReactNode {
   const client = useClient()

@@ -24,6 +24,7 @@ export function stillOf(source: Promise<ImageBitmap>): Still {
 
 /** Copying a frame holds up the page, so the verdict is drawn first. A camera's picture lags by more than that wait. */
 export function stillFromVideo(video: HTMLVideoElement): Still {
+  if (video.readyState < video.HAVE_CURRENT_DATA) throw new Error('The camera is not ready yet. Try again.')
   return stillOf(afterDrawing().then(() => createImageBitmap(video)))
 }
 

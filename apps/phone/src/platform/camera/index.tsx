@@ -32,7 +32,8 @@ export function Camera({ ref, isFront, isTorchOn, onCode, onStatus }: CameraProp
       animateShutter={false}
       enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: ['qr', 'pdf417'] }}
-      onBarcodeScanned={onCode && (({ raw, data }) => onCode(raw ?? data))}
+      // Always given to the back camera, since Android restarts it when scanning is turned on or off.
+      onBarcodeScanned={isFront ? undefined : ({ raw, data }) => onCode?.(raw ?? data)}
       onCameraReady={() => onStatus('ready')}
       onMountError={() => onStatus('denied')}
     />

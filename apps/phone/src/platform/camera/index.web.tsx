@@ -24,7 +24,9 @@ export function Camera({ ref, isFront, isTorchOn = false, onCode, onStatus }: Ca
 
   useEffect(() => {
     if (video.current) video.current.srcObject = stream
-  }, [stream])
+    // Another app has taken the camera, or it was unplugged.
+    for (const track of stream?.getTracks() ?? []) track.onended = () => onStatus('denied')
+  }, [stream, onStatus])
 
   useEffect(() => {
     const advanced = [{ torch: isTorchOn } as MediaTrackConstraintSet]

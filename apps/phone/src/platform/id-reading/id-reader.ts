@@ -44,6 +44,6 @@ export const idReader: IdReader = {
     // Anyone can make a QR, so one stuck on a card must not speak over the card's own print, whichever way up it is.
     if (fromCode && !reading.fields.dob) reading = fromCode
     // ML Kit gives no pixels and no confidence to judge the light or the focus by.
-    return { reading, quality: 'ok' }
+    return { reading, quality: hasEssentials(reading) ? 'ok' : 'unclear' }
   },
 }

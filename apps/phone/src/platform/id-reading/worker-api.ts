@@ -7,6 +7,7 @@ export const READER_FILES = {
   modelWorker: 'model.worker.js',
   detector: 'detector.onnx',
   recogniser: 'recogniser.onnx',
+  skimmer: 'skimmer.onnx',
   runtime: 'onnxruntime.wasm',
   codeDecoder: 'zxing.wasm',
 } as const

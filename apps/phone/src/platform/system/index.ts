@@ -22,5 +22,7 @@ export const system: System = {
     await setBrightnessAsync(1)
     return () => void (Platform.OS === 'android' ? restoreSystemBrightnessAsync() : setBrightnessAsync(before))
   },
+  onBrowserBack: () => () => undefined,
+  askBeforeUnload: () => () => undefined,
   takeInviteCode: () => null,
 }

@@ -7,6 +7,10 @@ export interface System {
   openSettings: (() => void) | null
   /** Turns the screen up fully, and resolves to a function that puts it back. */
   brighten(): Promise<() => void>
+  /** The newest handler gets a browser's Back button. Phones' own is handled by the navigator. Returns its undoing. */
+  onBrowserBack(handler: () => void): () => void
+  /** Has a browser ask before the page closes. Returns its undoing. */
+  askBeforeUnload(): () => void
   /** The code of an invite link, where the app was opened by one. */
   takeInviteCode(): string | null
 }

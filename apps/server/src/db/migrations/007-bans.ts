@@ -24,6 +24,7 @@ export const bans = [
     decision_note text,
     clearances jsonb not null,
     import_id uuid,
+    import_key text,
     marks text[] not null,
     created_at timestamptz not null,
     received_at timestamptz not null,

@@ -33,6 +33,7 @@ export const incidents = [
     kind text not null,
     text text not null,
     at timestamptz not null,
+    marks text[] not null,
     sequence bigint not null
   )`,
   'create index incident_additions_by_incident on incident_additions (incident_id)',

@@ -9,7 +9,7 @@ export const oversight = [
   )`,
   `create index entries_to_review on entries (venue_id, at)
     where overridden <> '{}' or edited_away_ban_ids <> '{}'
-      or marks && '{admitted_while_banned,guard_disabled,sent_on_behalf,device_revoked}'`,
+      or marks && '{admitted_while_banned,guard_disabled,sent_on_behalf,device_revoked,old_password}'`,
   `create index marked_receipts on receipts (venue_id) where marks <> '{}'`,
   'create index entries_with_details on entries (venue_id, night) where details_erased_at is null',
   `create table police_requests (

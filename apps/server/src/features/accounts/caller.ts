@@ -11,9 +11,10 @@ export interface Caller {
   deviceId: string
   isSupervisor: boolean
   credential: TokenUse
-  /** Only an upload credential is let in with either of these. */
+  /** Only an upload credential is let in with any of these three. */
   isDisabled: boolean
   isDeviceRevoked: boolean
+  hasOldPassword: boolean
   session: SessionClaims
 }
 
@@ -56,11 +57,12 @@ export async function lookUpCaller({ db }: Context, session: SessionClaims, cred
     credential,
     isDisabled: !active,
     isDeviceRevoked,
+    hasOldPassword: session.generation < standing.tokenGeneration,
     session,
   }
   if (credential === 'upload') return caller
   requireGoodStanding(caller)
-  if (standing.hasEnded || session.generation < standing.tokenGeneration) throw signInAgain()
+  if (standing.hasEnded || caller.hasOldPassword) throw signInAgain()
   return caller
 }
 

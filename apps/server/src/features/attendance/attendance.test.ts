@@ -20,6 +20,7 @@ import { enrol, startAttempt } from '../../../test/faces'
 import { jpeg, START, startTestServer } from '../../../test/harness'
 import { downloadUrl } from '../../../test/photos'
 import { photoFile } from '../photos/files'
+import { attendance } from '.'
 
 // A picture's width says who it shows, and its height how: each pixel of difference costs a point.
 const POSES = { 10: null, 11: 'turned', 12: 'too_dark' }
@@ -180,4 +181,15 @@ test('a supervisor confirms a request once, settles a forgotten clock-off, and c
   await expect(guard.call(shiftsRoute, { query: { guardId: supervisor.id } })).rejects.toThrow(
     'Not allowed for your role',
   )
+})
+
+test('a guard who comes back to a forgotten clock-off leaves it in Review, and an old request lapses', async () => {
+  const { supervisor, guard } = await enrolled()
+  await (await passed(guard)).confirm(own)
+  await supervisor.call(askSupervisorRoute, { body: {} })
+  server.setTime('2026-07-21T11:00:00Z')
+  await (await passed(guard)).confirm(own)
+  expect((await supervisor.call(reviewRoute)).items[0].causes).toContain('long_shift')
+  await attendance(faceMatcher).jobs[0].run(server.context)
+  expect((await rowOf(supervisor)).askedSupervisorAt).toBeNull()
 })

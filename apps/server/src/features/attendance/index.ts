@@ -1,4 +1,7 @@
 import { askSupervisorRoute } from '@venue-door/protocol/routes/attendance'
+import { LONGEST_LIKELY_SHIFT_MS } from '@venue-door/protocol/routes/shifts'
+import { HOUR_MS } from '@venue-door/rules'
+import { type Context, instantAfter } from '../../context'
 import type { FaceMatcher } from '../../faces/face-matcher'
 import type { Feature } from '../../feature'
 import { route } from '../../http/route'
@@ -14,9 +17,22 @@ const askSupervisor = route(askSupervisorRoute, ({ context, caller: { venueId, g
   }),
 )
 
+/** Confirming an old request would backdate a shift by days. */
+async function lapseRequests(context: Context): Promise<void> {
+  const before = instantAfter(context.now(), -LONGEST_LIKELY_SHIFT_MS)
+  const lapsed = await context.db
+    .selectFrom('guards')
+    .select(['id', 'venueId'])
+    .where('askedSupervisorAt', '<', before)
+    .execute()
+  for (const { id, venueId } of lapsed)
+    await writeVenue(context, venueId, (write) => updateGuard(write, id, { askedSupervisorAt: null }))
+}
+
 export function attendance(matcher: FaceMatcher): Feature {
   return {
     routes: [faceConsent, enrolPhoto(matcher), startAttempt, scoreFrame(matcher), confirmAttempt, askSupervisor],
+    jobs: [{ name: 'attendance.lapse-requests', everyMs: HOUR_MS, run: lapseRequests }],
     close: () => matcher.close(),
   }
 }

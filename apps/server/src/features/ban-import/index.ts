@@ -32,13 +32,13 @@ function keyOf({
 async function unknownBans(db: Db, venueId: string, rows: ImportedBan[]): Promise<ImportedBan[]> {
   const known = await db
     .selectFrom('bans')
-    .select(['kind', 'patronName', 'patronDob', 'idNumber', 'endsAt'])
+    .select(['kind', 'patronName', 'patronDob', 'idNumber', 'endsAt', 'importKey'])
     .where('venueId', '=', venueId)
     .where('deletedAt', 'is', null)
     .where('status', 'in', ['active', 'lifted', 'expired'])
     .execute()
   const byKey = new Map(rows.map((row) => [keyOf(row), row]))
-  for (const ban of known) byKey.delete(keyOf(ban))
+  for (const ban of known) for (const key of [keyOf(ban), ban.importKey]) byKey.delete(key ?? '')
   return [...byKey.values()]
 }
 
@@ -76,7 +76,10 @@ const importBans = route(importBansRoute, async ({ context, caller, query, body 
       marks: [],
     }
     await insertRows(db, {
-      bans: added.map((ban) => banRow({ ...ban, ...origin, ...empty, id: randomUUID(), status: 'active' }, version)),
+      bans: added.map((ban) => ({
+        ...banRow({ ...ban, ...origin, ...empty, id: randomUUID(), status: 'active' }, version),
+        importKey: keyOf(ban),
+      })),
     })
     await recordAudit(write, { guardId, action: 'bans.import', recordId: importId, details: { count: added.length } })
     return { ...list, newCount: added.length, importId }

@@ -38,18 +38,20 @@ function wasAdmittedDespite(ban: Ban, entry: EntryRow, calendar: Calendar): bool
   )
 }
 
-/** For entries that are about to be stored. */
+/** For entries that are about to be stored or corrected. */
 export async function markIfBanned({ db, venueId, calendar }: VenueWrite, entries: EntryRow[]): Promise<EntryRow[]> {
   const admitted = entries.filter(({ outcome }) => outcome === 'allowed')
   if (admitted.length === 0) return entries
   const keys = [admitted.map(({ dob }) => dob), admitted.map(({ idKey }) => idKey)]
   const bans = await runPrepared<Ban>(db, CANDIDATES, [venueId, ...keys])
   return entries.map((entry) =>
-    bans.some((ban) => wasAdmittedDespite(ban, entry, calendar)) ? { ...entry, marks: [...entry.marks, MARK] } : entry,
+    !entry.marks.includes(MARK) && bans.some((ban) => wasAdmittedDespite(ban, entry, calendar))
+      ? { ...entry, marks: [...entry.marks, MARK] }
+      : entry,
   )
 }
 
-/** For a ban that has just arrived or been approved: marks whom the doors admitted since it was raised. */
+/** For a ban that has just arrived, or been approved or corrected: marks whom the doors admitted since it was raised. */
 export async function markAdmittedSince({ db, venueId, version, calendar }: VenueWrite, ban: BanRecord): Promise<void> {
   const candidates = await db
     .selectFrom('entries')

@@ -8,6 +8,7 @@ import { route } from '../../http/route'
 import { recordAudit } from '../audit/record-audit'
 import { recordCorrection } from '../corrections/trail'
 import { type VenueWrite, writeVenue } from '../venue/write-venue'
+import { markAdmittedSince } from './admitted-while-banned'
 import { requireBan } from './queries'
 
 async function requireLiveBan({ db, venueId }: VenueWrite, id: string): Promise<BanRecord> {
@@ -29,7 +30,9 @@ export const correctBan = route(correctBanRoute, ({ context, caller, params: { i
   writeVenue(context, caller.venueId, async (write) => {
     const before = await requireLiveBan(write, id)
     await recordCorrection(write, { before, after, reason, correctedBy: caller.guardId })
-    return updateBan(write, id, { ...after, ...personKeys(bannedPerson(after)) })
+    const ban = await updateBan(write, id, { ...after, ...personKeys(bannedPerson(after)) })
+    await markAdmittedSince(write, ban)
+    return ban
   }),
 )
 

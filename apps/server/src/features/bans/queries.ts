@@ -20,7 +20,7 @@ export function requireBan(db: Db, venueId: string, id: string): Promise<BanReco
 
 /** For `insertRows`. */
 export function banRow(ban: BanRecord, version: number): Selectable<Tables['bans']> {
-  return { ...ban, ...personKeys(bannedPerson(ban)), deletedAt: null, version }
+  return { ...ban, ...personKeys(bannedPerson(ban)), deletedAt: null, importKey: null, version }
 }
 
 export const banSource: PullSource<'bans'> = {

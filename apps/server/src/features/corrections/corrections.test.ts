@@ -5,13 +5,14 @@ import {
   decideBanRoute,
   pastBansRoute,
 } from '@venue-door/protocol/routes/bans'
+import { incidentRoute } from '@venue-door/protocol/routes/earlier'
 import { correctEntryRoute, entriesRoute, entryRoute } from '@venue-door/protocol/routes/entries'
 import { markReviewedRoute, reviewRoute } from '@venue-door/protocol/routes/review'
 import { venueRoute } from '@venue-door/protocol/routes/venue'
 import { matchBan } from '@venue-door/rules'
 import { afterAll, expect, test } from 'vitest'
 import { BAN, PATRON, startTestServer } from '../../../test/harness'
-import { INSPECTION } from '../../../test/samples'
+import { INCIDENT, INSPECTION } from '../../../test/samples'
 
 const server = await startTestServer()
 afterAll(() => server.close())
@@ -103,4 +104,33 @@ test('Review lists each cause and nothing else, and a new cause brings a record 
   expect(await listed()).toEqual(rest)
   await supervisor.push(server.command('ban.raise', { ...BAN, idNumber: PATRON.idNumber }, '2026-07-20T11:00:00Z'))
   expect(await listed()).toContain('entry overridden,admitted_while_banned')
+})
+
+test('a correction that turns an admission into a banned one puts it in Review', async () => {
+  const supervisor = await server.addVenue()
+  const ban = await server.addBan(supervisor)
+  const misread = server.entry({ fullName: 'Kit Lorne', idNumber: 'K1' })
+  await supervisor.push(server.entry(), misread)
+  await supervisor.call(correctEntryRoute, {
+    params: { id: misread.localId },
+    body: { idNumber: BAN.idNumber, reason: 'Misread' },
+  })
+  await supervisor.call(correctBanRoute, { params: ban, body: { ...ban, idNumber: PATRON.idNumber, reason: 'Typo' } })
+  expect((await supervisor.call(reviewRoute)).items.map(({ causes }) => causes)).toEqual([
+    ['admitted_while_banned'],
+    ['admitted_while_banned'],
+  ])
+})
+
+test("a disabled guard's note on an incident is marked, and its Review item opens the incident", async () => {
+  const supervisor = await server.addVenue()
+  const guard = await server.addGuard(supervisor)
+  const incident = server.command('incident.record', INCIDENT)
+  await guard.push(incident)
+  await server.updateGuard(guard, { active: false })
+  await guard.uploader.push(server.command('incident.note', { recordId: incident.localId, text: 'He started it' }))
+  const [{ recordId: id }] = (await supervisor.call(reviewRoute)).items
+  expect((await supervisor.call(incidentRoute, { params: { id } })).additions).toMatchObject([
+    { marks: ['guard_disabled'] },
+  ])
 })

@@ -4,6 +4,7 @@ import { found } from '../../db/found'
 import { insertRows } from '../../db/insert-rows'
 import { personKeys } from '../../db/person-keys'
 import { route } from '../../http/route'
+import { markIfBanned } from '../bans/admitted-while-banned'
 import { recordCorrection } from '../corrections/trail'
 import { refoldNight } from '../occupancy/occupancy'
 import { addTombstones } from '../sync/pull-source'
@@ -37,12 +38,14 @@ export const correctEntry = route(
       const before = await found('entry', selectEntries(db, venueId).where('id', '=', id))
       if (before.detailsErasedAt) throw new Refusal('conflict', "This entry's details have been erased")
       const after = (typed.outcome ?? before.outcome) === 'allowed' ? { ...typed, denyReason: null } : typed
-      const entry = { ...before, ...after, correctedAt: now }
+      const corrected = { ...before, ...after, correctedAt: now }
+      const [{ marks } = before] = await markIfBanned(write, [{ ...corrected, ...personKeys(corrected) }])
+      const entry = { ...corrected, marks }
       requireWhole(entry)
       await recordCorrection<PatronEntry>(write, { before, after, reason, correctedBy: caller.guardId })
       await db
         .updateTable('entries')
-        .set({ ...after, ...personKeys(entry), correctedAt: now, version })
+        .set({ ...after, ...personKeys(entry), marks, correctedAt: now, version })
         .where('id', '=', id)
         .execute()
       if (entry.outcome !== before.outcome) await recount(write, entry)

@@ -10,11 +10,12 @@ function activeBans(
   { db, venueId, calendar, now }: ExportScope,
   kinds: BanRecord['kind'][],
 ): AsyncIterable<BanRecord[]> {
+  // The search text has no case or accents, so it sorts as people expect.
   const active = selectBans(db, venueId)
     .where('status', '=', 'active')
     .where('kind', 'in', kinds)
     .where((ban) => ban('endsAt', 'is', null).or('endsAt', '>=', tradingNight(calendar, now)))
-  return readBatches(active, ['patronName', 'id'])
+  return readBatches(active, ['searchText', 'id'])
 }
 
 /** Under the headings that the import knows. */
@@ -36,7 +37,7 @@ export function importableBans(scope: ExportScope): Table {
 
 export function printableBans(scope: ExportScope): Document {
   const table = tableOf('Active bans, by name', activeBans(scope, ['ban']), [
-    ['Photo', 2, ({ patronPhotoPath }) => scope.photo(patronPhotoPath, 'thumbnail')],
+    ['Photo', 2, (ban) => scope.photo(ban, ban.patronPhotoPath, 'thumbnail')],
     ['Name', 4, ({ patronName }) => patronName],
     ['Born', 2, ({ patronDob }) => patronDob && formatShortDate(patronDob)],
     ['ID number', 2, ({ idNumber }) => idNumber],

@@ -1,83 +1,48 @@
-import {
-  type BanRecord,
-  describeChanges,
-  describeOutcome,
-  FLAG_LABELS,
-  type PatronEntry,
-  REASON_LABELS,
-} from '@venue-door/protocol'
-import { bannedPerson, formatDate, idNumberKey, type Person, sameName, samePerson } from '@venue-door/rules'
-import { sql } from 'kysely'
-import { type Document, tableOf } from '../../documents/document'
-import { withAdditions } from '../incidents/queries'
-import { personAt, scanEntries } from '../privacy/people'
+import { describeChanges, describeOutcome, FLAG_LABELS, REASON_LABELS } from '@venue-door/protocol'
+import { bannedPerson, formatDate, type Person } from '@venue-door/rules'
+import { type Document, type Table, tableOf } from '../../documents/document'
+import { personAt } from '../privacy/people'
+import { type PersonRecords, recordsOf } from '../privacy/person-records'
 import { incidentTable } from './registers'
 import type { ExportScope } from './scope'
 
-/** Where either side has only a name, the name is all that there is to go on. */
-function isThem(person: Person, other: Person): boolean {
-  const hasOnlyName = ({ dob, idNumber }: Person): boolean => !dob && !idNumberKey(idNumber)
-  return samePerson(person, other) || (hasOnlyName(other) && sameName(person.fullName ?? '', other.fullName ?? ''))
+const lines = (...parts: (string | null | undefined)[]): string => parts.filter(Boolean).join('\n')
+
+function describe({ fullName, dob, idNumber }: Person): string {
+  return [fullName, dob && `born ${formatDate(dob)}`, idNumber && `ID ${idNumber}`].filter(Boolean).join(', ')
 }
 
-export async function personExport(scope: ExportScope, personRef: string): Promise<Document> {
-  const { db, venueId, calendar, time, photo, nameOf } = scope
-  const person = await personAt(db, venueId, personRef)
-  const entries: PatronEntry[] = []
-  const isLikely = sql<boolean>`(id_key = ${idNumberKey(person.idNumber)} or dob = ${person.dob} or (dob is null and full_name <> ''))`
-  for await (const entry of scanEntries(db, venueId, isLikely)) if (isThem(person, entry)) entries.push(entry)
-  const allBans: BanRecord[] = await db.selectFrom('bans').selectAll().where('venueId', '=', venueId).execute()
-  const bans = allBans.filter((ban) => isThem(person, bannedPerson(ban)))
-  const clearances = allBans.flatMap((ban) => ban.clearances).filter((cleared) => isThem(person, cleared))
-  const ids = new Set([...entries, ...bans].map(({ id }) => id))
-  const allIncidents = await db
-    .selectFrom('incidents')
-    .selectAll()
-    .where('venueId', '=', venueId)
-    .orderBy('number')
-    .execute()
-  const incidents = allIncidents.flatMap((incident) => {
-    // Other patrons' names are not theirs to see.
-    const patrons = incident.patrons.filter(
-      (patron) => (patron.entryId && ids.has(patron.entryId)) || isThem(person, patron),
-    )
-    return patrons.length > 0 ? { ...incident, patrons } : []
-  })
-  const corrections = await db
-    .selectFrom('corrections')
-    .selectAll()
-    .where(sql<boolean>`record_id = any(${[...ids]}::uuid[])`)
-    .orderBy('at')
-    .execute()
+function tablesOf(scope: ExportScope, { entries, bans, clearances, incidents, corrections }: PersonRecords): Table[] {
+  const { calendar, time, photo, nameOf } = scope
   const evidence = [
-    ...bans.flatMap(({ kind, createdAt, evidencePaths }) =>
-      evidencePaths.map((path) => ({ path, of: `The ${kind} of ${time(createdAt)}` })),
+    ...bans.flatMap((ban) =>
+      ban.evidencePaths.map((path) => ({ cell: photo(ban, path), from: `The ${ban.kind} of ${time(ban.createdAt)}` })),
     ),
-    ...incidents.flatMap(({ number, photoPaths }) => photoPaths.map((path) => ({ path, of: `Incident ${number}` }))),
+    ...incidents.flatMap((incident) =>
+      incident.photoPaths.map((path) => ({ cell: photo(incident, path), from: `Incident ${incident.number}` })),
+    ),
   ]
-
-  const tables = [
+  function change({ correction, before, wasTheirs, isAllTheirs }: PersonRecords['corrections'][number]): string {
+    if (isAllTheirs) return lines(describeChanges(calendar, correction), correction.reason)
+    return wasTheirs
+      ? `A record named ${describe(before)} until it was corrected to someone else`
+      : "A record held someone else's details until it was corrected"
+  }
+  return [
     tableOf(
       'Checks at the door',
       [entries],
       [
         ['Time', 2, ({ at }) => time(at)],
-        ['Face', 3, ({ facePhotoPath }) => photo(facePhotoPath)],
-        ['ID', 3, ({ idPhotoPath }) => photo(idPhotoPath)],
+        ['Face', 3, (entry) => photo(entry, entry.facePhotoPath)],
+        ['ID', 3, (entry) => photo(entry, entry.idPhotoPath)],
         [
           'Details',
           4,
-          (entry) =>
-            [
-              entry.fullName,
-              `Born ${entry.dob ?? 'unknown'}`,
-              `Gender ${entry.gender}`,
-              `ID ${entry.idNumber}`,
-              `Expiry ${entry.idExpiry ?? 'unknown'}`,
-            ].join('\n'),
+          (entry) => lines(describe(entry), `Gender ${entry.gender}`, `Expiry ${entry.idExpiry ?? 'unknown'}`),
         ],
         ['Outcome', 3, describeOutcome],
-        ['Flags', 2, ({ flags }) => flags.map((kind) => FLAG_LABELS[kind]).join('\n')],
+        ['Flags', 2, ({ flags }) => lines(...flags.map((kind) => FLAG_LABELS[kind]))],
         ['Guard', 2, ({ guardId }) => nameOf(guardId)],
       ],
     ),
@@ -87,12 +52,8 @@ export async function personExport(scope: ExportScope, personRef: string): Promi
       [
         ['Raised', 2, ({ createdAt }) => time(createdAt)],
         ['Status', 2, ({ status, kind }) => `${status} ${kind}`],
-        ['Details', 3, (ban) => [ban.patronName, ban.patronDob, ban.idNumber].filter(Boolean).join('\n')],
-        [
-          'Reason',
-          6,
-          (ban) => [REASON_LABELS[ban.reasonCategory], ban.description, ban.decisionNote].filter(Boolean).join('\n'),
-        ],
+        ['Details', 3, (ban) => describe(bannedPerson(ban))],
+        ['Reason', 6, (ban) => lines(REASON_LABELS[ban.reasonCategory], ban.description, ban.decisionNote)],
         ['Period', 2, ({ startsAt, endsAt }) => `${startsAt} to ${endsAt ?? 'no end'}`],
       ],
     ),
@@ -101,33 +62,40 @@ export async function personExport(scope: ExportScope, personRef: string): Promi
       [clearances],
       [
         ['Time', 1, ({ at }) => time(at)],
-        ['Details', 4, ({ fullName, dob, idNumber }) => `${fullName}, ${dob}, ${idNumber}`],
+        ['Details', 4, describe],
       ],
     ),
-    incidentTable(scope, [await withAdditions(db, incidents)]),
+    incidentTable(scope, [incidents]),
     tableOf(
       'Evidence photos',
       [evidence],
       [
-        ['Photo', 1, ({ path }) => photo(path)],
-        ['From', 4, (row) => row.of],
+        ['Photo', 1, ({ cell }) => cell],
+        ['From', 4, ({ from }) => from],
       ],
     ),
     tableOf(
       'Corrections',
       [corrections],
       [
-        ['Time', 1, ({ at }) => time(at)],
-        ['Change', 3, (correction) => describeChanges(calendar, correction)],
-        ['Reason', 3, ({ reason }) => reason],
+        ['Time', 1, ({ correction }) => time(correction.at)],
+        ['Change', 6, change],
       ],
     ),
   ]
+}
+
+export async function personExport(scope: ExportScope, personRef: string): Promise<Document> {
+  const { db, venueId, subtitle } = scope
+  const person = await personAt(db, venueId, personRef)
   const notes = [
-    [person.fullName, person.dob && `born ${formatDate(person.dob)}`, person.idNumber && `ID ${person.idNumber}`]
-      .filter(Boolean)
-      .join(', '),
-    'Records with the same ID number, or the same name and date of birth, and those that hold only this name. Before handing this over, check that descriptions and photos show nobody else.',
+    describe(person),
+    'Records with the same ID number, or the same name and date of birth. Those that hold only this name are here too, and may be of a namesake. Before handing this over, check those, and that descriptions and photos show nobody else.',
   ]
-  return { title: 'Records held on one person', subtitle: scope.subtitle, notes, tables }
+  return {
+    title: 'Records held on one person',
+    subtitle,
+    notes,
+    tables: tablesOf(scope, await recordsOf(db, venueId, person)),
+  }
 }

@@ -1,6 +1,7 @@
 import { entryName } from '@venue-door/protocol'
 import { phoneName } from '@venue-door/protocol/routes/devices'
-import { addDays, formatInstant, tradingNight } from '@venue-door/rules'
+import { addDays, counted, formatInstant, tradingNight } from '@venue-door/rules'
+import { sql } from 'kysely'
 import { found } from '../../db/found'
 import { readBatches } from '../../db/paging'
 import { type Document, tableOf } from '../../documents/document'
@@ -38,18 +39,24 @@ export async function policeExport(scope: ExportScope, requestId: string): Promi
     .where('outcome', '=', 'allowed')
   const table = tableOf('People admitted', readBatches(admitted, ENTRY_ORDER), [
     ['Time', 2, ({ at }) => time(at)],
-    ['Face', 3, ({ facePhotoPath }) => photo(facePhotoPath)],
-    ['ID', 3, ({ idPhotoPath }) => photo(idPhotoPath)],
+    ['Face', 3, (entry) => photo(entry, entry.facePhotoPath)],
+    ['ID', 3, (entry) => photo(entry, entry.idPhotoPath)],
     ['Name', 3, (entry) => entryName(entry) + (entry.correctedAt ? ' (corrected)' : '')],
     ['Date of birth', 2, ({ dob }) => dob],
     ['ID number', 2, ({ idNumber }) => idNumber],
     ['Guard', 2, ({ guardId }) => nameOf(guardId)],
   ])
+  const pending = await admitted.clearSelect().select('id').where(sql<boolean>`pending_photo_paths <> '{}'`).execute()
   const notes = [
     `Requested by ${request.requester}. Reference ${request.reference}. Recorded by ${nameOf(request.placedBy)}.`,
     `Admitted from ${formatInstant(calendar, fromAt)} to ${formatInstant(calendar, toAt)}.`,
     'Exits are anonymous, so this does not show who was inside at any time. People counted in without a check are not named. Details read from a QR code are unverified.',
     ...(toAt > scope.now ? ['The window is not over yet, so more people may still be admitted in it.'] : []),
+    ...(pending.length > 0
+      ? [
+          `Photos of ${counted(pending.length, 'entry', 'entries')} are still on a phone. Export again once they have arrived.`,
+        ]
+      : []),
     await unsyncedPhones(scope, toAt),
   ]
   return { title: 'Police request', subtitle: scope.subtitle, notes, tables: [table] }

@@ -1,13 +1,14 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import {
+  describeMarks,
   describeShiftCheck,
   entryName,
   FLAG_LABELS,
   INCIDENT_LABELS,
   type Incident,
   involvedIn,
-  MARK_LABELS,
   METHOD_LABELS,
+  markedAs,
   signOffBy,
 } from '@venue-door/protocol'
 import { REGISTER_LABELS, type Register } from '@venue-door/protocol/routes/exports'
@@ -15,7 +16,8 @@ import { addDays, HOUR_MS, nightsPeriod, type Slot } from '@venue-door/rules'
 import { readBatches } from '../../db/paging'
 import { type Table, tableOf } from '../../documents/document'
 import { selectEntries } from '../entries/queries'
-import { withAdditions } from '../incidents/queries'
+import { selectIncidents, withAdditions } from '../incidents/queries'
+import { selectInspections } from '../inspections'
 import { nightSlots } from '../reports/night-slots'
 import { selectStarts, withFinishes } from '../shifts/queries'
 import type { ExportScope } from './scope'
@@ -65,14 +67,14 @@ export function incidentTable({ nameOf, time }: ExportScope, batches: AsyncItera
   function signOffs(incident: Incident): string {
     const lines = involvedIn(incident).map((id) => {
       const signOff = signOffBy(incident, id)
-      return `${nameOf(id)}: ${signOff ? `signed ${time(signOff.at)}` : 'not signed'}`
+      return `${nameOf(id)}: ${signOff ? `signed ${time(signOff.at)}${markedAs(signOff)}` : 'not signed'}`
     })
     return lines.join('\n')
   }
   const notes = ({ additions }: Incident): string =>
     additions
       .filter(({ kind }) => kind === 'note')
-      .map(({ at, guardId, text }) => `${time(at)} ${nameOf(guardId)}: ${text}`)
+      .map((note) => `${time(note.at)} ${nameOf(note.guardId)}${markedAs(note)}: ${note.text}`)
       .join('\n')
   return tableOf(REGISTER_LABELS.incidents, batches, [
     ['No.', 1, ({ number }) => String(number)],
@@ -90,12 +92,7 @@ export function incidentTable({ nameOf, time }: ExportScope, batches: AsyncItera
 function incidents(scope: ExportScope, { from, to }: Nights): Table {
   const { db, venueId, calendar } = scope
   const { fromAt, toAt } = nightsPeriod(calendar, from, to)
-  const rows = db
-    .selectFrom('incidents')
-    .selectAll()
-    .where('venueId', '=', venueId)
-    .where('happenedAt', '>=', fromAt)
-    .where('happenedAt', '<', toAt)
+  const rows = selectIncidents(db, venueId).where('happenedAt', '>=', fromAt).where('happenedAt', '<', toAt)
   return incidentTable(
     scope,
     mapBatches(readBatches(rows, ['number']), (batch) => withAdditions(db, batch)),
@@ -104,13 +101,7 @@ function incidents(scope: ExportScope, { from, to }: Nights): Table {
 
 function inspections({ db, venueId, calendar, nameOf, time }: ExportScope, { from, to }: Nights): Table {
   const { fromAt, toAt } = nightsPeriod(calendar, from, to)
-  const rows = db
-    .selectFrom('inspections')
-    .selectAll()
-    .where('venueId', '=', venueId)
-    .where('deletedAt', 'is', null)
-    .where('visitedAt', '>=', fromAt)
-    .where('visitedAt', '<', toAt)
+  const rows = selectInspections(db, venueId).where('visitedAt', '>=', fromAt).where('visitedAt', '<', toAt)
   return tableOf(REGISTER_LABELS.inspections, readBatches(rows, ['visitedAt', 'id']), [
     ['Time', 2, ({ visitedAt }) => time(visitedAt)],
     ['Agency', 3, ({ agency }) => agency],
@@ -151,7 +142,7 @@ function entries(scope: ExportScope, nights: Nights): Table {
     ['Outcome', 1, ({ outcome }) => outcome],
     ['Reason', 1, ({ denyReason }) => denyReason],
     ['Overridden', 1, ({ overridden }) => overridden.map((kind) => FLAG_LABELS[kind]).join(', ')],
-    ['Notes', 1, ({ marks }) => marks.map((mark) => MARK_LABELS[mark]).join('. ')],
+    ['Notes', 1, ({ marks }) => describeMarks(marks)],
     ['Guard', 1, ({ guardId }) => scope.nameOf(guardId)],
     ['Corrected', 1, ({ correctedAt }) => correctedAt && scope.time(correctedAt)],
   ])

@@ -16,7 +16,7 @@ export interface ExportScope extends ReportScope {
   /** `2026-07-20 22:14` on the venue's clocks, which sorts, and which spreadsheets read as a time. */
   time(instant: string): string
   /** At full size unless told otherwise, so that a reader can zoom in. */
-  photo(path: string | null, size?: PhotoSize): Cell
+  photo(record: { pendingPhotoPaths: string[] }, path: string | null, size?: PhotoSize): Cell
 }
 
 export async function exportScope(context: Context, venueId: string): Promise<ExportScope> {
@@ -35,6 +35,9 @@ export async function exportScope(context: Context, venueId: string): Promise<Ex
     subtitle: `${venue.name}, ${venue.state} · made ${formatInstant(calendar, now)} (${venue.timeZone})`,
     nameOf: (guardId) => names.get(guardId) ?? 'Unknown guard',
     time: (instant) => `${localDate(calendar, instant)} ${localTime(calendar, instant)}`,
-    photo: (path, size) => ({ loadPhoto: async () => (path ? readPhotoFile(context, path, size) : null) }),
+    photo: ({ pendingPhotoPaths }, path, size) =>
+      path && pendingPhotoPaths.includes(path)
+        ? 'Photo pending: still on a phone'
+        : { loadPhoto: async () => (path ? readPhotoFile(context, path, size) : null) },
   }
 }

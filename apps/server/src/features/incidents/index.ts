@@ -1,9 +1,14 @@
-import { involvedIn, newIncident, newIncidentAddition, Refusal } from '@venue-door/protocol'
+import { type Incident, involvedIn, newIncident, newIncidentAddition, Refusal } from '@venue-door/protocol'
+import { incidentRoute, incidentsRoute } from '@venue-door/protocol/routes/earlier'
+import { found } from '../../db/found'
 import { insertRows } from '../../db/insert-rows'
+import { readPage } from '../../db/paging'
 import type { Feature } from '../../feature'
+import { route } from '../../http/route'
 import { pendingPhotoRows } from '../photos/rows'
 import { type Arrival, handleEach } from '../sync/command-handler'
 import type { VenueWrite } from '../venue/write-venue'
+import { selectIncidents, withAdditions } from './queries'
 
 /** The venue's writes run one at a time and a failed one rolls back, so the numbers have no gaps. */
 const record = handleEach('incident.record', async ({ db, venueId, version }, { command, origin }) => {
@@ -43,6 +48,17 @@ async function addTo(
     .execute()
 }
 
+const list = route(incidentsRoute, async ({ context: { db }, caller, query: { cursor } }) => {
+  const page = await readPage(selectIncidents(db, caller.venueId), { by: ['number'], cursor })
+  return { ...page, items: await withAdditions(db, page.items) }
+})
+
+const detail = route(incidentRoute, async ({ context: { db }, caller, params: { id } }) => {
+  const incident = await found('incident', selectIncidents(db, caller.venueId).where('id', '=', id))
+  return (await withAdditions(db, [incident]))[0] as Incident
+})
+
 export const incidents: Feature = {
+  routes: [list, detail],
   commands: [record, handleEach('incident.note', addTo), handleEach('incident.signOff', addTo)],
 }

@@ -1,7 +1,14 @@
 import type { IncidentAddition } from '@venue-door/protocol'
-import { sql } from 'kysely'
-import type { Db } from '../../db/tables'
+import { type Selectable, type SelectQueryBuilder, sql } from 'kysely'
+import type { Db, Tables } from '../../db/tables'
 import { afterPosition, type PullSource } from '../sync/pull-source'
+
+export function selectIncidents(
+  db: Db,
+  venueId: string,
+): SelectQueryBuilder<Tables, 'incidents', Selectable<Tables['incidents']>> {
+  return db.selectFrom('incidents').selectAll().where('venueId', '=', venueId)
+}
 
 /** Gives incident rows their notes and sign-offs, oldest first. */
 export async function withAdditions<Row extends { id: string }>(

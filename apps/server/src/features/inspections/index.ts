@@ -1,6 +1,12 @@
 import { newInspection } from '@venue-door/protocol'
+import { inspectionRoute, inspectionsRoute } from '@venue-door/protocol/routes/earlier'
+import type { SelectQueryBuilder } from 'kysely'
+import { found } from '../../db/found'
 import { insertRows } from '../../db/insert-rows'
+import { readPage } from '../../db/paging'
+import type { Db, Tables } from '../../db/tables'
 import type { Feature } from '../../feature'
+import { route } from '../../http/route'
 import { pendingPhotoRows } from '../photos/rows'
 import { handleEach } from '../sync/command-handler'
 import { deleteOwn } from '../sync/delete-own'
@@ -39,4 +45,19 @@ export const inspectionSource: PullSource<'inspections'> = {
       .execute(),
 }
 
-export const inspections: Feature = { commands: [record, remove] }
+export function selectInspections(
+  db: Db,
+  venueId: string,
+): SelectQueryBuilder<Tables, 'inspections', Tables['inspections']> {
+  return db.selectFrom('inspections').selectAll().where('venueId', '=', venueId).where('deletedAt', 'is', null)
+}
+
+const list = route(inspectionsRoute, ({ context: { db }, caller, query: { cursor } }) =>
+  readPage(selectInspections(db, caller.venueId), { by: ['visitedAt', 'id'], cursor }),
+)
+
+const detail = route(inspectionRoute, ({ context: { db }, caller, params: { id } }) =>
+  found('inspection', selectInspections(db, caller.venueId).where('id', '=', id)),
+)
+
+export const inspections: Feature = { routes: [list, detail], commands: [record, remove] }

@@ -9,6 +9,9 @@ import type { Db } from '../../db/tables'
 import type { EntryRow } from '../../db/tables/door'
 import { selectEntries } from '../entries/queries'
 
+import { selectIncidents } from '../incidents/queries'
+import { trailSteps } from './former-details'
+
 const NIGHTS_PER_QUERY = 14
 
 export interface FoundPerson {
@@ -18,7 +21,7 @@ export interface FoundPerson {
   idNumber: string
 }
 
-export const peopleOnBan = (ban: BanRecord): Person[] => [bannedPerson(ban), ...ban.clearances]
+const peopleOnBan = (ban: BanRecord): Person[] => [bannedPerson(ban), ...ban.clearances]
 
 function named(recordId: string, people: Person[]): FoundPerson[] {
   return people.map(({ fullName, dob, idNumber }, place) => ({
@@ -61,11 +64,8 @@ async function* everyoneLike(db: Db, venueId: string, query: string): AsyncGener
     yield* named(ban.id, peopleOnBan(ban))
   }
   for await (const entry of scanEntries(db, venueId, matchesQuery(query))) yield* named(entry.id, [entry])
-  for (const { id, patrons } of await db
-    .selectFrom('incidents')
-    .select(['id', 'patrons'])
-    .where('venueId', '=', venueId)
-    .execute()) {
+  for (const { correction, before } of await trailSteps(db, venueId)) yield* named(correction.id, [before])
+  for (const { id, patrons } of await selectIncidents(db, venueId).execute()) {
     yield* named(id, patrons)
   }
 }
@@ -90,7 +90,10 @@ export async function personAt(db: Db, venueId: string, personRef: string): Prom
   const entries = await db.selectFrom('entries').selectAll().where(isIt).execute()
   const bans = await db.selectFrom('bans').selectAll().where(isIt).execute()
   const incidents = await db.selectFrom('incidents').select('patrons').where(isIt).execute()
-  const people = [...entries, ...bans.flatMap(peopleOnBan), ...incidents.flatMap(({ patrons }) => patrons)]
+  const formerly = (await trailSteps(db, venueId))
+    .filter(({ correction }) => correction.id === id)
+    .map(({ before }) => before)
+  const people = [...entries, ...formerly, ...bans.flatMap(peopleOnBan), ...incidents.flatMap(({ patrons }) => patrons)]
   const person = named(id ?? '', people).find((candidate) => candidate.personRef === personRef)
   if (!person) throw new Refusal('not_found', 'There is no such person')
   return person

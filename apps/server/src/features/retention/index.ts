@@ -9,7 +9,7 @@ import { route } from '../../http/route'
 import { recordAudit } from '../audit/record-audit'
 import { readVenueRow } from '../venue/queries'
 import { type VenueWrite, writeVenue } from '../venue/write-venue'
-import { detailsDue, photosDue } from './due'
+import { clearancesDue, detailsDue, photosDue } from './due'
 import { dropPhotos, eraseDetails } from './remove'
 
 /** Small, since the door's writes wait for each batch. */
@@ -20,22 +20,29 @@ async function nextBatch({
   db,
   venue,
   now,
-}: Pick<VenueWrite, 'db' | 'venue' | 'now'>): Promise<{ paths: string[]; entryIds: string[] }> {
-  if (venue.restoredAt) return { paths: [], entryIds: [] }
+}: Pick<VenueWrite, 'db' | 'venue' | 'now'>): Promise<Record<'paths' | 'entryIds' | 'banIds', string[]>> {
+  if (venue.restoredAt) return { paths: [], entryIds: [], banIds: [] }
+  const bans = await clearancesDue(db, venue, now).select('id').limit(BATCH_SIZE).execute()
   const photos = await photosDue(db, venue, now).select('path').limit(BATCH_SIZE).execute()
   const entries = await detailsDue(db, venue, now).select('id').limit(BATCH_SIZE).execute()
-  return { paths: photos.map(({ path }) => path), entryIds: entries.map(({ id }) => id) }
+  return {
+    paths: photos.map(({ path }) => path),
+    entryIds: entries.map(({ id }) => id),
+    banIds: bans.map(({ id }) => id),
+  }
 }
 
 async function sweepVenue(context: Context, venue: VenueRow, stopping: AbortSignal): Promise<void> {
   const total = { photos: 0, entries: 0 }
   let batch = await nextBatch({ db: context.db, venue, now: context.now() })
-  while (batch.paths.length + batch.entryIds.length > 0 && !stopping.aborted) {
+  while (Object.values(batch).some(({ length }) => length > 0) && !stopping.aborted) {
     // Chosen again under the venue's lock, so that a hold or a longer period that has just been set counts.
     batch = await writeVenue(context, venue.id, async (write) => {
       const due = await nextBatch(write)
       if (due.paths.length > 0) await dropPhotos(context, write, due.paths)
       if (due.entryIds.length > 0) await eraseDetails(context, write, due.entryIds)
+      if (due.banIds.length > 0)
+        await write.db.updateTable('bans').set({ clearances: '[]' }).where('id', 'in', due.banIds).execute()
       return due
     })
     total.photos += batch.paths.length

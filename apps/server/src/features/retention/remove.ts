@@ -1,11 +1,11 @@
-import { parsePhotoPath } from '@venue-door/protocol'
+import { parsePhotoPath, USUAL_DENY_REASONS } from '@venue-door/protocol'
 import { type RawBuilder, sql } from 'kysely'
 import type { Context } from '../../context'
 import { personKeys } from '../../db/person-keys'
 import { removePhotos } from '../photos/store'
 import type { VenueWrite } from '../venue/write-venue'
 
-const PERSONAL_FIELDS = ['fullName', 'dob', 'idNumber', 'idExpiry']
+const PERSONAL_FIELDS = ['fullName', 'dob', 'idNumber', 'idExpiry', 'denyReason']
 
 /** Removes the files, and takes their paths out of the records that name them. */
 export async function dropPhotos(context: Context, write: VenueWrite, paths: string[]): Promise<void> {
@@ -40,12 +40,24 @@ export async function dropPhotos(context: Context, write: VenueWrite, paths: str
   await removePhotos(context, write, paths)
 }
 
-/** The ID photo shows the same details, and a correction's reason often quotes them, so those go too. */
+/** The ID photo shows the same details, and a typed reason often quotes them, so those go too. */
 export async function eraseDetails(context: Context, write: VenueWrite, entryIds: string[]): Promise<void> {
   const { db, version, now } = write
+  const denyReason = sql<
+    string | null
+  >`case when deny_reason <> all(${USUAL_DENY_REASONS}::text[]) then 'Other' else deny_reason end`
   const erased = await db
     .updateTable('entries')
-    .set({ fullName: '', dob: null, idNumber: '', idExpiry: null, ...personKeys({}), detailsErasedAt: now, version })
+    .set({
+      fullName: '',
+      dob: null,
+      idNumber: '',
+      idExpiry: null,
+      denyReason,
+      ...personKeys({}),
+      detailsErasedAt: now,
+      version,
+    })
     .where('id', 'in', entryIds)
     .returning('idPhotoPath')
     .execute()

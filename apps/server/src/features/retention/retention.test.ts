@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs'
-import { decideBanRoute } from '@venue-door/protocol/routes/bans'
+import { clearNamesakeRoute, decideBanRoute } from '@venue-door/protocol/routes/bans'
+import { inspectionRoute } from '@venue-door/protocol/routes/earlier'
 import { correctEntryRoute, entryRoute } from '@venue-door/protocol/routes/entries'
 import { recordPoliceRequestRoute, releaseHoldRoute } from '@venue-door/protocol/routes/privacy'
 import { previewRetentionRoute } from '@venue-door/protocol/routes/venue'
@@ -44,6 +45,11 @@ test('photos go after the period, as the preview said, except those that are spa
     pending: await store(supervisor, 'bans', server.command('ban.raise', BAN)),
     incident: await store(supervisor, 'incidents', server.command('incident.record', { ...INCIDENT, photoCount: 1 })),
     held: await store(supervisor, 'entries', checked('2026-07-20T10:30:00Z')),
+    heldInspection: await store(
+      supervisor,
+      'inspections',
+      server.command('inspection.record', { ...INSPECTION, visitedAt: '2026-07-20T10:30:00Z', photoCount: 1 }),
+    ),
     otherVenue: await store(longer, 'entries', checked()),
   }
   await supervisor.call(decideBanRoute, { params: records.rejected, body: { decision: 'reject', note: 'No' } })
@@ -55,19 +61,19 @@ test('photos go after the period, as the preview said, except those that are spa
 
   goToDay(29.9)
   await sweep()
-  expect(kept()).toHaveLength(7)
+  expect(kept()).toHaveLength(8)
   expect(await supervisor.call(previewRetentionRoute, { body: { photoRetentionDays: 7 } })).toEqual({
     photoCount: 3,
     entryCount: 0,
   })
   goToDay(30.1)
   await sweep()
-  expect(kept()).toEqual(['pending', 'incident', 'held', 'otherVenue'])
+  expect(kept()).toEqual(['pending', 'incident', 'held', 'heldInspection', 'otherVenue'])
   expect(await supervisor.call(entryRoute, { params: records.entry })).toMatchObject({
     idPhotoPath: null,
     fullName: 'Jordan Vale',
   })
-  expect((await supervisor.pull()).changes.inspections.rows).toMatchObject([{ photoPaths: [] }])
+  expect((await supervisor.call(inspectionRoute, { params: records.inspection })).photoPaths).toEqual([])
   const rejected = await server.db.selectFrom('bans').selectAll().where('id', '=', records.rejected.id).execute()
   expect(rejected).toMatchObject([{ patronPhotoPath: null, evidencePaths: [] }])
 
@@ -84,6 +90,13 @@ test('details leave the entry, its trail and its ID photo, and time, outcome and
     server.entry({ fullName: 'Zed Quorn', idNumber: 'ZQ77', dob: '1971-02-03', hasIdPhoto: true }),
   )
   await supervisor.call(correctEntryRoute, { params: entry, body: { fullName: 'Zed Quoin', reason: 'It is Quoin' } })
+  await supervisor.push(server.entry({ outcome: 'denied', denyReason: "Used Zed Quorn's licence" }))
+  const ban = await server.addBan(supervisor, { idNumber: '2Q77' })
+  await supervisor.call(clearNamesakeRoute, {
+    params: ban,
+    body: { fullName: 'Zed Quoin', dob: '1971-02-03', idNumber: 'ZQ77' },
+  })
+  await supervisor.call(decideBanRoute, { params: ban, body: { decision: 'lift' } })
   goToDay(10)
   await sweep()
   expect((await supervisor.call(entryRoute, { params: entry })).fullName).toBe('Zed Quoin')

@@ -43,8 +43,8 @@ test('the last supervisor who can sign in is neither disabled nor demoted, even 
   expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected'])
 })
 
-test('a new password needs the old one, ends other sessions, and strands no upload', async () => {
-  const guard = await server.addGuard(await server.addVenue())
+test('a new password needs the old one, ends other sessions, and marks what they still send', async () => {
+  const guard = await server.addVenue()
   const password = 'another long phrase'
   await expect(guard.call(changePasswordRoute, { body: { currentPassword: 'no', password } })).rejects.toMatchObject({
     field: 'currentPassword',
@@ -53,7 +53,10 @@ test('a new password needs the old one, ends other sessions, and strands no uplo
   await expect(guard.pull()).rejects.toThrow('Sign in again')
   await server.withToken(accessToken).pull()
   await server.nobody.call(loginRoute, { body: { email: guard.email, password, deviceId: 'd' } })
-  expect((await guard.uploader.push(server.entry())).results[0].status).toBe('applied')
+  expect(await guard.uploader.push(server.entry(), server.command('counter.set', { setTo: 5 }))).toMatchObject({
+    results: [{ status: 'applied' }, { status: 'refused' }],
+    marks: ['old_password'],
+  })
 })
 
 test('a revoked phone is shut out until it is allowed again, and nobody revokes their own', async () => {

@@ -5,8 +5,8 @@ import type { Db, Tables } from '../../db/tables'
 export type ShiftEventRow = Selectable<Tables['shiftEvents']>
 type EventQuery = SelectQueryBuilder<Tables, 'shiftEvents', ShiftEventRow>
 
-const nextEvent = (column: string) => sql`(
-  select ${sql.id(column)} from shift_events as next
+const NEXT_EVENT_ID = sql`(
+  select id from shift_events as next
   where next.guard_id = shift_events.guard_id and next.sequence > shift_events.sequence order by next.sequence limit 1)`
 
 export function selectShiftEvents(db: Db, venueId: string): EventQuery {
@@ -17,7 +17,12 @@ export function selectShiftEvents(db: Db, venueId: string): EventQuery {
 export function selectStarts(db: Db, venueId: string, period?: { fromAt: string; toAt: string }): EventQuery {
   const starts = selectShiftEvents(db, venueId).where('type', '=', 'on')
   if (!period) return starts
-  return starts.where('at', '<', period.toAt).where(sql<boolean>`coalesce(${nextEvent('at')} > ${period.fromAt}, true)`)
+  // A guard was on duty as the period began if their last event until then was a clock-on.
+  return starts.where(sql<boolean>`id in (
+    select id from shift_events where venue_id = ${venueId} and at >= ${period.fromAt} and at < ${period.toAt}
+    union all
+    select (select id from shift_events where guard_id = guards.id and at <= ${period.fromAt} order by sequence desc limit 1)
+    from guards where venue_id = ${venueId})`)
 }
 
 export async function withFinishes(db: Db, starts: readonly ShiftEventRow[]): Promise<Shift[]> {
@@ -25,7 +30,7 @@ export async function withFinishes(db: Db, starts: readonly ShiftEventRow[]): Pr
   const finishes = await db
     .selectFrom('shiftEvents')
     .selectAll()
-    .where(sql<boolean>`id in (select ${nextEvent('id')} from shift_events where id = any(${startIds}::uuid[]))`)
+    .where(sql<boolean>`id in (select ${NEXT_EVENT_ID} from shift_events where id = any(${startIds}::uuid[]))`)
     .orderBy('sequence')
     .execute()
   return starts.map((on) => ({

@@ -18,6 +18,7 @@ export function requireMaySend({ isSupervisor, marks }: Author, type: CommandTyp
     isDisabled: marks.includes('guard_disabled'),
     isDeviceRevoked: marks.includes('device_revoked'),
   })
+  if (marks.includes('old_password')) throw new Refusal('unauthenticated', 'Sign in again, and then try this again')
   if (access === 'supervisor' && !isSupervisor) throw new Refusal('forbidden', MESSAGES.forbidden)
 }
 
@@ -27,6 +28,7 @@ export async function authorOf(db: Db, caller: Caller, onBehalfOf: string | unde
     const marks: Mark[] = []
     if (caller.isDisabled) marks.push('guard_disabled')
     if (caller.isDeviceRevoked) marks.push('device_revoked')
+    if (caller.hasOldPassword) marks.push('old_password')
     return { guardId, deviceId, isSupervisor, marks }
   }
   if (!isSupervisor || caller.credential !== 'access') throw new Refusal('forbidden', MESSAGES.forbidden)

@@ -27,5 +27,5 @@ export async function startModelPool(...files: Parameters<ModelWorkerApi['load']
         else idle.push(worker)
       }
     }
-  return { detect: runner('detect'), recognise: runner('recognise') }
+  return { detect: runner('detect'), recognise: runner('recognise'), skim: runner('skim') }
 }

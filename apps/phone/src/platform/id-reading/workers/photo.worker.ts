@@ -24,13 +24,14 @@ expose({
         if (percent > shownPercent) onProgress(percent / 100)
         shownPercent = percent
       })
-    const [wasm, detector, recogniser] = await Promise.all([
+    const [wasm, detector, recogniser, skimmer] = await Promise.all([
       get(READER_FILES.runtime),
       get(READER_FILES.detector),
       get(READER_FILES.recogniser),
+      get(READER_FILES.skimmer),
       get(READER_FILES.codeDecoder).then(loadCodeDecoder),
     ])
-    models = await startModelPool(wasm, detector, recogniser)
+    models = await startModelPool(wasm, detector, recogniser, skimmer)
   },
   async read(photo, options) {
     return readPhoto(pixelsOf(photo), { models, findCode }, options)

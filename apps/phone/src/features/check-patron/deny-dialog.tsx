@@ -1,0 +1,28 @@
+import { LIMITS, USUAL_DENY_REASONS } from '@venue-door/protocol'
+import { type ReactNode, useState } from 'react'
+import { View } from 'react-native'
+import { Button } from '../../ui/controls'
+import { Dialog } from '../../ui/dialog'
+import { Field } from '../../ui/fields'
+import { layout } from '../../ui/theme'
+
+export function DenyDialog({ onDeny, onClose }: { onDeny(reason: string): void; onClose(): void }): ReactNode {
+  const [typed, setTyped] = useState('')
+  return (
+    <Dialog title="Why is entry denied?" onClose={onClose}>
+      <View style={[layout.wrap, { gap: 12 }]}>
+        {USUAL_DENY_REASONS.map((reason) => (
+          <Button
+            key={reason}
+            label={reason}
+            isDoorSize
+            style={{ flexBasis: '45%', flexGrow: 1 }}
+            onPress={() => onDeny(reason)}
+          />
+        ))}
+      </View>
+      <Field label="Another reason" maxLength={LIMITS.shortTextLength} value={typed} onChangeText={setTyped} />
+      <Button label="Deny for this reason" tone="stop" disabled={!typed.trim()} onPress={() => onDeny(typed.trim())} />
+    </Dialog>
+  )
+}
