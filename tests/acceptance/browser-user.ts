@@ -55,7 +55,15 @@ export async function browserUser(page, server, account) {
       return readFile(await download.path())
     },
     /** As a phone's largest ordinary text size would, which a browser has no setting for. */
-    enlargeText: () => page.addStyleTag({ content: '[dir=auto] { zoom: 1.5 }' }),
+    async enlargeText() {
+      await page.evaluate(() => {
+        // Titles, numerals and tab labels do not scale on a phone either.
+        const scales = (text) =>
+          Number.parseFloat(getComputedStyle(text).fontSize) < 26 && !text.closest('[role=tablist]')
+        for (const text of document.querySelectorAll('div[dir=auto]')) text.toggleAttribute('data-scales', scales(text))
+      })
+      return page.addStyleTag({ content: '[data-scales] { zoom: 1.5 }' })
+    },
     /** Checks the screen's accessibility. With SCREENS set to a folder, it leaves pictures there. */
     async look(name) {
       if (process.env.SCREENS) {

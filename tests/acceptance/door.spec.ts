@@ -132,13 +132,13 @@ test("a licence's barcode is read live, and with large text the verdict and both
   door,
 }) => {
   const payload =
-    '@\n\u001e\rANSI 636014080102DL00410100ZC01410010DLDAQD1234567\nDCSQUILL\nDACMARA\nDBB07031998\nDBA07032035\nDBC2\nDCGUSA\r'
+    '@\n\u001e\rANSI 636014080102DL00410100ZC01410010DLDAQD1234567\nDCSQUILL\nDACMARA\nDBB07031998\nDBA07032035\nDBC2\nDAJCA\nDCGUSA\r'
   await prepareZXingModule({ overrides: { wasmBinary: readFileSync(WRITER_WASM) }, fireImmediately: true })
   const { svg } = await writeBarcode(payload, { format: 'PDF417', scale: 4 })
   await door.open()
-  await door.enlargeText()
   await door.show(svg)
   await door.takeFace()
+  await door.enlargeText()
   await door.see('Born 3 July 1998')
   for (const part of [
     page.getByText('CLEAR', { exact: true }),

@@ -75,6 +75,8 @@ function TabsScreen(): ReactNode {
   const { bottom } = useSafeAreaInsets()
   const options: BottomTabNavigationOptions = {
     headerShown: false,
+    tabBarAllowFontScaling: false,
+    tabBarItemStyle: { borderRadius: 2 },
     tabBarPosition: isDesk ? 'left' : 'bottom',
     tabBarActiveTintColor: colors.ground,
     tabBarActiveBackgroundColor: colors.sign,

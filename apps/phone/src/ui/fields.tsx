@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, useContext } from 'react'
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form'
-import { TextInput, type TextInputProps, View } from 'react-native'
+import { TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native'
 import { Choices } from './controls'
 import { Text } from './text'
 import { colors, fonts, layout } from './theme'
@@ -81,6 +81,14 @@ export function DateField<Values extends FieldValues, Parsed>(props: FieldProps 
 }
 
 export function SideBySide({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
+  // With large text, half the width would cut off a date's year.
+  if (useWindowDimensions().fontScale > 1.2)
+    return (
+      <>
+        {children[0]}
+        {children[1]}
+      </>
+    )
   return (
     <View style={[layout.row, { alignItems: 'flex-start' }]}>
       <View style={layout.fill}>{children[0]}</View>

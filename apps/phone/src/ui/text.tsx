@@ -17,5 +17,13 @@ export function Text({
   style,
   ...props
 }: TextProps & { kind?: keyof typeof kinds; color?: string }): ReactNode {
-  return <NativeText {...props} style={[base.text, kinds[kind], color ? { color } : null, style]} />
+  // Already large, and a phone's text size would push the age off the card.
+  const isLarge = kind === 'title' || kind === 'numeral'
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isLarge ? 1 : 2}
+      {...props}
+      style={[base.text, kinds[kind], color ? { color } : null, style]}
+    />
+  )
 }

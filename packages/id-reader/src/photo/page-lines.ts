@@ -10,6 +10,8 @@ const LOOKS: readonly Look[] = [
 ]
 /** The confidence left in a character that two equally good looks read differently. */
 const DISPUTED = 0.5
+/** How sure a look must be of another digit to dispute one. */
+const RIVAL = 0.7
 
 export type Recognise = (line: Region, look: Look) => Promise<RecognisedText>
 
@@ -17,6 +19,27 @@ const keyOf = ({ text }: RecognisedText): string => lettersAndDigits(plainCapita
 
 export function meanConfidence({ confidences }: RecognisedText): number {
   return confidences.reduce((sum, confidence) => sum + confidence, 0) / Math.max(1, confidences.length)
+}
+
+/** Three looks of one length vote on each character. */
+function outvoted(best: RecognisedText, second: RecognisedText, third: RecognisedText): RecognisedText {
+  const votes = best.confidences.map((_, at) => {
+    const winner = second.text[at] === third.text[at] ? second : best
+    const character = winner.text.charAt(at)
+    const backers = [best, second, third].filter(({ text }) => text[at] === character)
+    const hasRivalDigit = [best, second, third].some(
+      ({ text, confidences }) => text[at] !== character && /\d/.test(text.charAt(at)) && (confidences[at] ?? 0) > RIVAL,
+    )
+    const isDisputed = backers.length === 1 || (/\d/.test(character) && hasRivalDigit)
+    return {
+      character,
+      confidence: isDisputed ? DISPUTED : Math.max(...backers.map(({ confidences }) => confidences[at] ?? 0)),
+    }
+  })
+  return {
+    text: votes.map(({ character }) => character).join(''),
+    confidences: votes.map(({ confidence }) => confidence),
+  }
 }
 
 /** The reading that most looks agree on or, without agreement, the surest and fullest. */
@@ -28,11 +51,13 @@ function settle(looks: readonly RecognisedText[]): RecognisedText {
   const best = looks.reduce((a, b) => (score(b) > score(a) ? b : a))
   if (votes(best) > 1) return { ...best, confidences: best.confidences.map(Math.sqrt) }
   const rivals = looks.filter((look) => look !== best && look.text.length === best.text.length)
+  const [second, third] = rivals
+  if (second && third) return outvoted(best, second, third)
   const isDisputed = (at: number) =>
     /\d/.test(best.text.charAt(at)) &&
     rivals.some(
       ({ text, confidences }) =>
-        /\d/.test(text.charAt(at)) && text[at] !== best.text[at] && (confidences[at] ?? 0) > 0.7,
+        /\d/.test(text.charAt(at)) && text[at] !== best.text[at] && (confidences[at] ?? 0) > RIVAL,
     )
   // A character that another look read the same way is as sure as the surer of them.
   const surest = (confidence: number, at: number): number =>

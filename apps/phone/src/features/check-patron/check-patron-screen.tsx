@@ -3,7 +3,7 @@ import { readCode } from '@venue-door/id-reader'
 import { localDate } from '@venue-door/rules'
 import { useMachine } from '@xstate/react'
 import X from 'lucide-react-native/icons/x'
-import { type ReactNode, useContext, useRef, useState } from 'react'
+import { type ReactNode, useContext, useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { CameraHandle } from '../../platform/camera/types'
 import { useCameraStatus } from '../../platform/camera/use-camera-status'
@@ -54,6 +54,8 @@ export function CheckPatronScreen(): ReactNode {
   const isReadOnly = useIsReadOnly()
   const isShown = useContext(ShownContext) && !isReadOnly
   const { status, onStatus, retry } = useCameraStatus(isShown)
+  // A camera that failed gets another try each time the guard comes back to this tab.
+  useEffect(() => (isShown ? retry : undefined), [isShown, retry])
   const hasNoCamera = status === 'denied' || status === 'silent'
 
   function onCode(text: string): void {

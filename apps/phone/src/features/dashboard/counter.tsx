@@ -34,7 +34,7 @@ export function Counter(): ReactNode {
         <Text kind="title" testID="occupancy" color={color}>
           {occupancy} / {capacity}
         </Text>
-        <Text kind="quiet" color={color}>
+        <Text kind="quiet" color={color} style={{ textAlign: 'center' }}>
           {color ? 'At capacity' : 'inside'} · {unsentCount} unsent
         </Text>
       </View>

@@ -19,20 +19,22 @@ export function useCameraStatus(isOn: boolean): CameraStatus {
   const retry = useCallback(() => setStatus((last) => (last === 'denied' ? 'starting' : last)), [])
   const tag = useId()
   useEffect(() => {
-    if (!isOn) return
     // Leaving the app can cost it the camera, and in a browser the wake lock too.
-    const resume = (): void => {
+    const listener = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return
       retry()
-      activateKeepAwakeAsync(tag).catch(ignore)
-    }
-    resume()
-    const listener = AppState.addEventListener('change', (state) => state === 'active' && resume())
+      if (isOn) activateKeepAwakeAsync(tag).catch(ignore)
+    })
+    return () => listener.remove()
+  }, [isOn, retry, tag])
+  useEffect(() => {
+    if (!isOn) return
+    activateKeepAwakeAsync(tag).catch(ignore)
     return () => {
-      listener.remove()
       deactivateKeepAwake(tag).catch(ignore)
       setStatus((last) => (last === 'denied' ? last : 'starting'))
     }
-  }, [isOn, retry, tag])
+  }, [isOn, tag])
   useEffect(() => {
     if (!isOn || status !== 'starting') return
     const timer = setTimeout(() => setStatus('silent'), SILENT_AFTER_MS)
