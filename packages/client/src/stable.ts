@@ -21,3 +21,25 @@ export function reuseIfSame<Value extends object>(earlier: Value | null | undefi
 export function reuseIfEqual<Value>(earlier: Value | undefined, value: Value): Value {
   return earlier !== undefined && JSON.stringify(earlier) === JSON.stringify(value) ? earlier : value
 }
+
+/**
+ * Folds a newest-first list from its oldest row. Where rows have only been added in front, as at each Allow, it goes on
+ * from the last result and leaves a night's thousands of rows unread. `key` names whatever else `step` depends on.
+ */
+export function runningFold<Row, Value>(): (
+  rows: readonly Row[],
+  key: string,
+  start: Value,
+  step: (value: Value, row: Row) => Value,
+) => Value {
+  let last: { rows: readonly Row[]; key: string; value: Value } | undefined
+  return (rows, key, start, step) => {
+    const addedCount = rows.length - (last?.rows.length ?? 0)
+    const goesOn =
+      last?.key === key && (last.rows === rows || last.rows.every((row, index) => row === rows[index + addedCount]))
+    const value =
+      last && goesOn ? rows.slice(0, addedCount).reduceRight(step, last.value) : rows.reduceRight(step, start)
+    last = { rows, key, value }
+    return value
+  }
+}

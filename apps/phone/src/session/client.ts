@@ -1,7 +1,7 @@
 import type { ClientState, DoorClient, VenueView } from '@venue-door/client'
 import type { Guard } from '@venue-door/protocol'
 import type { Calendar } from '@venue-door/rules'
-import { createContext, useCallback, useContext, useRef, useSyncExternalStore } from 'react'
+import { createContext, useCallback, useContext, useEffect, useRef, useState, useSyncExternalStore } from 'react'
 
 export const ClientContext = createContext<DoorClient | null>(null)
 /** False for a screen that is mounted but out of sight. It stops following the store, and so never slows the door. */
@@ -20,6 +20,20 @@ export function useClientState<T>(select: (state: ClientState) => T): T {
     [client, isShown],
   )
   return useSyncExternalStore(subscribe, () => select(client.getState()))
+}
+
+/** The state, a frame late: for what must not come between a tap and the screen that answers it. */
+export function useStateAfterFrame(): ClientState {
+  const client = useClient()
+  const isShown = useContext(ShownContext)
+  const [state, setState] = useState(client.getState)
+  useEffect(() => {
+    if (!isShown) return
+    const catchUp = (): void => setState((last) => (client.getState().view ? client.getState() : last))
+    catchUp()
+    return client.subscribe(() => requestAnimationFrame(() => setTimeout(catchUp, 4)))
+  }, [client, isShown])
+  return state
 }
 
 /** For signed-in screens. At sign-out it keeps the last value for the instant before they unmount. */

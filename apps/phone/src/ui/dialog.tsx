@@ -23,7 +23,11 @@ function Shield(): ReactNode {
   const [isUp, setIsUp] = useState(true)
   useEffect(() => {
     const timer = setTimeout(() => setIsUp(false), DOUBLE_TAP_MS)
-    return () => clearTimeout(timer)
+    return () => {
+      clearTimeout(timer)
+      // For a card that is hidden, and then shown again.
+      setIsUp(true)
+    }
   }, [])
   // Phones drop a view that has nothing but a position, unless told not to.
   return isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />

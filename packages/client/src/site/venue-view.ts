@@ -2,7 +2,7 @@ import type { BanRecord, CounterEvent, PatronEntry } from '@venue-door/protocol'
 import { addDays, hasEnded, stepOccupancy, tradingNight } from '@venue-door/rules'
 import type { VenueView } from '../door-client'
 import { isSent, type OutboxItem } from '../outbox/item'
-import { memoised, reuseIfSame } from '../stable'
+import { memoised, reuseIfSame, runningFold } from '../stable'
 import { FIRST_UNSENT_SEQUENCE } from './overlay'
 import type { Collections } from './replica'
 import type { SiteState } from './site-state'
@@ -13,30 +13,6 @@ function count<Row>(rows: readonly Row[], counts: (row: Row) => boolean): number
   return rows.reduce((total, row) => (counts(row) ? total + 1 : total), 0)
 }
 
-// These two run over the whole night at each Allow, so each is one plain pass.
-function entriesOf(rows: readonly PatronEntry[], night: string): { entries: readonly PatronEntry[]; allowed: number } {
-  const firstNight = addDays(night, -1)
-  let allowed = 0
-  let hasOlder = false
-  for (let index = 0; index < rows.length; index++) {
-    const entry = rows[index] as PatronEntry
-    if (entry.night !== night) hasOlder ||= entry.night < firstNight
-    else if (entry.outcome === 'allowed') allowed++
-  }
-  return { entries: hasOlder ? rows.filter((entry) => entry.night >= firstNight) : rows, allowed }
-}
-
-/** Until the first pull is complete some events are missing, so the count goes on from the server's. */
-function insideAfter(newestFirst: readonly CounterEvent[], night: string, serversCount: number | null): number {
-  let inside = serversCount ?? 0
-  for (let index = newestFirst.length - 1; index >= 0; index--) {
-    const event = newestFirst[index] as CounterEvent
-    const counts = event.night === night && (serversCount === null || event.sequence >= FIRST_UNSENT_SEQUENCE)
-    if (counts) inside = stepOccupancy(inside, event)
-  }
-  return inside
-}
-
 /** Each part is worked out again only when what it is made of has changed. */
 export function venueViewOf(collections: Collections): ViewMaker {
   const liveBans = memoised((rows: readonly BanRecord[], night: string) => {
@@ -44,8 +20,25 @@ export function venueViewOf(collections: Collections): ViewMaker {
     const withStatus = (status: string): number => count(bans, (ban) => ban.kind === 'ban' && ban.status === status)
     return { bans, activeBans: withStatus('active'), pendingBans: withStatus('pending') }
   })
-  const recentEntries = memoised(entriesOf)
-  const occupancyOf = memoised(insideAfter)
+  const [foldAllowed, foldOlder] = [runningFold<PatronEntry, number>(), runningFold<PatronEntry, boolean>()]
+  const recentEntries = memoised((rows: readonly PatronEntry[], night: string) => {
+    const firstNight = addDays(night, -1)
+    const allowed = foldAllowed(
+      rows,
+      night,
+      0,
+      (total, entry) => total + Number(entry.night === night && entry.outcome === 'allowed'),
+    )
+    const hasOlder = foldOlder(rows, night, false, (found, entry) => found || entry.night < firstNight)
+    return { entries: hasOlder ? rows.filter((entry) => entry.night >= firstNight) : rows, allowed }
+  })
+  const foldInside = runningFold<CounterEvent, number>()
+  /** Until the first pull is complete some events are missing, so the count goes on from the server's. */
+  const occupancyOf = (rows: readonly CounterEvent[], night: string, serversCount: number | null): number =>
+    foldInside(rows, `${night} ${serversCount}`, serversCount ?? 0, (inside, event) => {
+      const counts = event.night === night && (serversCount === null || event.sequence >= FIRST_UNSENT_SEQUENCE)
+      return counts ? stepOccupancy(inside, event) : inside
+    })
   const unsentIdsOf = memoised(
     (items: readonly OutboxItem[]) =>
       new Set(items.filter((item) => !isSent(item)).map((item) => item.command.localId)),

@@ -82,7 +82,7 @@ export async function saveCheck(client: DoorClient, check: Check, denyReason: st
     .map(({ kind }) => kind)
     .filter((kind) => details.dob || (kind !== 'underage' && kind !== 'expiry_unknown'))
   const hits = banIdsOf(verdict)
-  const editedAwayBanIds = withHits(client, check).filter((id) => !hits.includes(id))
+  const editedAwayBanIds = check.hitBanIds.filter((id) => !hits.includes(id))
   // A photo that could not be encoded must not cost the entry.
   const photos = await Promise.all([idPhoto, facePhoto].map((still) => still?.jpeg.catch(() => null) ?? null))
   const lacksPhoto = method === 'manual' ? !photos[0] : !photos[1]

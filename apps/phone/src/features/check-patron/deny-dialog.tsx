@@ -1,10 +1,14 @@
 import { LIMITS, USUAL_DENY_REASONS } from '@venue-door/protocol'
-import { type ReactNode, useState } from 'react'
+import { memo, type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 import { Button } from '../../ui/controls'
 import { Dialog } from '../../ui/dialog'
 import { Field } from '../../ui/fields'
 import { layout } from '../../ui/theme'
+
+export const DenyButton = memo(function DenyButton({ act }: { act(action: 'deny'): void }): ReactNode {
+  return <Button label="Deny" tone="stop" isDoorSize style={{ minWidth: 100 }} onPress={() => act('deny')} />
+})
 
 export function DenyDialog({ onDeny, onClose }: { onDeny(reason: string): void; onClose(): void }): ReactNode {
   const [typed, setTyped] = useState('')

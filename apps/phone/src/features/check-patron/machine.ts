@@ -132,6 +132,7 @@ export const checkMachine = setup({
       },
     },
     detailed: {
+      entry: 'noteHits',
       always: [
         { guard: ({ context }) => context.method === 'manual' || context.facePhoto !== null, target: 'card' },
         { target: 'face' },
@@ -155,6 +156,6 @@ export const checkMachine = setup({
         },
       },
     },
-    card: { entry: 'noteHits', on: { edit: 'details', retakeFace: 'face', addIdPhoto: 'idCopy' } },
+    card: { on: { edit: 'details', retakeFace: 'face', addIdPhoto: 'idCopy' } },
   },
 })

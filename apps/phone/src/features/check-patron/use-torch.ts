@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { device } from '../../platform/device'
 
 const KEY = 'torch'
@@ -7,9 +7,9 @@ const KEY = 'torch'
 export function useTorch(): { isTorchOn: boolean; onTorch(): void } {
   const [isTorchOn, setIsTorchOn] = useState(false)
   useEffect(() => void device.secrets.get(KEY).then((saved) => setIsTorchOn(saved === 'on')), [])
-  function onTorch(): void {
+  const onTorch = useCallback(() => {
     setIsTorchOn(!isTorchOn)
     void device.secrets.set(KEY, isTorchOn ? 'off' : 'on')
-  }
+  }, [isTorchOn])
   return { isTorchOn, onTorch }
 }

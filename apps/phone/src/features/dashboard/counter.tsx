@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { toasts } from '../../platform/toasts'
-import { useClient, useClientState, useIsReadOnly, useView } from '../../session/client'
+import { useClient, useIsReadOnly, useStateAfterFrame } from '../../session/client'
 import { messageOf } from '../../session/use-action'
 import { Button } from '../../ui/controls'
 import { Text } from '../../ui/text'
@@ -18,8 +18,12 @@ const CountButton = memo(function CountButton({ label, delta }: { label: string;
 
 /** Inside and capacity, +Entry and −Exit, and the number of unsent records. */
 export function Counter(): ReactNode {
-  const { occupancy, capacity } = useView().venue
-  const unsentCount = useClientState(({ sync }) => sync.unsentCount)
+  const {
+    view,
+    sync: { unsentCount },
+  } = useStateAfterFrame()
+  if (!view) return null
+  const { occupancy, capacity } = view.venue
   const color = occupancy >= capacity ? colors.caution : undefined
 
   return (
