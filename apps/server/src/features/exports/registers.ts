@@ -15,7 +15,7 @@ import { REGISTER_LABELS, type Register } from '@venue-door/protocol/routes/expo
 import { addDays, HOUR_MS, nightsPeriod, type Slot } from '@venue-door/rules'
 import { readBatches } from '../../db/paging'
 import { type Table, tableOf } from '../../documents/document'
-import { selectEntries } from '../entries/queries'
+
 import { selectIncidents, withAdditions } from '../incidents/queries'
 import { selectInspections } from '../inspections'
 import { nightSlots } from '../reports/night-slots'
@@ -112,8 +112,14 @@ function inspections({ db, venueId, calendar, nameOf, time }: ExportScope, { fro
   ])
 }
 
-function entriesOn({ db, venueId }: ExportScope, { from, to }: Nights): ReturnType<typeof selectEntries> {
-  return selectEntries(db, venueId).where((entry) => entry.between('night', from, to))
+/** Only what is printed, since reading a row's columns is most of a long export's time. */
+function entriesOn({ db, venueId }: ExportScope, { from, to }: Nights) {
+  return db
+    .selectFrom('entries')
+    .select([...ENTRY_ORDER, 'fullName', 'dob', 'gender', 'idNumber', 'idExpiry', 'method', 'outcome', 'denyReason'])
+    .select(['overridden', 'marks', 'guardId', 'correctedAt', 'detailsErasedAt'])
+    .where('venueId', '=', venueId)
+    .where((entry) => entry.between('night', from, to))
 }
 
 export const ENTRY_ORDER = ['night', 'at', 'sequence'] as const
