@@ -36,8 +36,6 @@ export interface IdReading {
 export interface ReadOptions {
   /** The venue's calendar date. */
   today: string
-  /** The venue's ISO 3166 country, whose date order is tried first on a card of unknown origin. */
-  homeCountry?: string
 }
 
 /** Anything but `ok` explains why fields are missing, and is worth a retake. */

@@ -7,7 +7,6 @@ import { type Cell, confidencesOf, isText } from './cells'
 import type { PrintedDate } from './printed-dates'
 
 const DATE_MEANINGS: readonly (Meaning | undefined)[] = ['dob', 'expiry', 'issued', 'otherDate']
-const MONTH_FIRST_COUNTRIES = ['US', 'PH']
 /** A two-digit year further ahead than this is taken for last century's. */
 const USUAL_VALIDITY_YEARS = 16
 
@@ -41,7 +40,7 @@ function labelOf(card: Card, date: Cell): Meaning | undefined {
   return leftMeaning ?? (isTaken ? undefined : above?.meaning)
 }
 
-function dateOrder(card: Card, dates: readonly PrintedDate[], { homeCountry = '' }: ReadOptions) {
+function dateOrder(card: Card, dates: readonly PrintedDate[]) {
   const open = dates.filter(({ isOrderOpen, year }) => isOrderOpen && year.length === 4)
   const showsDayFirst = open.some(({ day, month }) => day > 12 && month <= 12)
   const showsMonthFirst = open.some(({ day, month }) => month > 12 && day <= 12)
@@ -52,7 +51,7 @@ function dateOrder(card: Card, dates: readonly PrintedDate[], { homeCountry = ''
   }
   if (showsDayFirst !== showsMonthFirst) return { isMonthFirst: showsMonthFirst, isSettled: true }
   if (open.length > 0 && open.every(({ hasDots }) => hasDots)) return { isMonthFirst: false, isSettled: true }
-  return { isMonthFirst: MONTH_FIRST_COUNTRIES.includes(homeCountry), isSettled: false }
+  return { isMonthFirst: false, isSettled: false }
 }
 
 /** Every date on the card, with its label. One card uses one order of day and month throughout. */
@@ -61,7 +60,6 @@ export function findCardDates(card: Card, options: ReadOptions): CardDate[] {
   const { isMonthFirst, isSettled } = dateOrder(
     card,
     printed.map(({ date }) => date),
-    options,
   )
   return printed.map(({ cell, date: { year, month, day, isOrderOpen } }) => {
     const label = labelOf(card, cell)

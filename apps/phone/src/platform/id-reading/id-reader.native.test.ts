@@ -25,7 +25,7 @@ function show({ printIn, code }: { printIn?: string; code?: string }): void {
 
 async function read() {
   const photo = putFile(PHOTO, 'upright')
-  return (await idReader.readPhoto(photo, { today: '2026-05-01', homeCountry: 'AU' })).reading
+  return (await idReader.readPhoto(photo, { today: '2026-05-01' })).reading
 }
 
 test.each([

@@ -1,5 +1,5 @@
 import { LIMITS, Refusal } from '@venue-door/protocol'
-import sharp from 'sharp'
+import sharp, { type Sharp } from 'sharp'
 
 const LONGEST_SIDE_PX = 2_560
 const THUMBNAIL_SIDE_PX = 320
@@ -11,11 +11,12 @@ sharp.concurrency(1)
 
 const within = (sidePx: number) => ({ width: sidePx, height: sidePx, fit: 'inside', withoutEnlargement: true }) as const
 
-/** Decodes the whole image and writes a new, upright JPEG, so nothing but its pixels is kept. */
-export async function toCleanJpeg(bytes: Uint8Array): Promise<Buffer> {
-  const notAnImage = (): never => {
-    throw new Refusal('invalid', 'That is not a whole JPEG, PNG or WebP image')
-  }
+export function notAnImage(): never {
+  throw new Refusal('invalid', 'That is not a whole JPEG, PNG or WebP image')
+}
+
+/** Upright, and fitted within `sidePx`. Damage past its header shows only on decoding, so catch that with `notAnImage`. */
+export async function openImage(bytes: Uint8Array, sidePx: number): Promise<Sharp> {
   if (bytes.length === 0) notAnImage()
   const image = sharp(bytes, { limitInputPixels: false, failOn: 'error' })
   const { format, width, height } = await image.metadata().catch(notAnImage)
@@ -23,9 +24,12 @@ export async function toCleanJpeg(bytes: Uint8Array): Promise<Buffer> {
   if (width * height > LIMITS.photoPixels) {
     throw new Refusal('too_large', `That photo is over the limit of ${LIMITS.photoPixels / 1e6} megapixels`)
   }
-  return image
-    .rotate()
-    .resize(within(LONGEST_SIDE_PX))
+  return image.rotate().resize(within(sidePx))
+}
+
+/** Decodes the whole image and writes a new, upright JPEG, so nothing but its pixels is kept. */
+export async function toCleanJpeg(bytes: Uint8Array): Promise<Buffer> {
+  return (await openImage(bytes, LONGEST_SIDE_PX))
     .jpeg({ quality: 85, optimiseCoding: false })
     .toBuffer()
     .catch(notAnImage)
