@@ -1,7 +1,10 @@
+import { availableParallelism } from 'node:os'
 import { defineConfig } from 'vitest/config'
 
 export default defineConfig({
   test: {
+    // Vitest leaves one core idle, which on two cores doubles the run.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       {
         test: {
