@@ -52,6 +52,25 @@ test('a failed sign-in names its cause, and signs nobody in', async () => {
   expect((await phone.restart()).state).toMatchObject({ session: { status: 'signed-out' }, view: null })
 })
 
+test('a phone goes on pulling after a change of password, though a pull of the old session was under way', async () => {
+  const { addPhone, supervisor, time } = await openVenue()
+  const phone = await addPhone()
+  let release: () => void
+  const released = new Promise<void>((resolve) => {
+    release = resolve
+  })
+  phone.wire = only('/pull', (_request, deliver) => released.then(() => deliver()))
+  time.advance(10_000)
+  await phone.client.changePassword({ currentPassword: PASSWORD, password: 'a longer phrase' })
+  release()
+  await server.addBan(supervisor)
+  await eventually(() => {
+    time.advance(1_000)
+    expect(phone.view.counts.activeBans).toBe(1)
+  })
+  expect(phone.state.session).toMatchObject({ mode: 'full' })
+})
+
 test('an expired access token is renewed once, unseen, however many calls meet it', async () => {
   const { addPhone, time } = await openVenue()
   const phone = await addPhone()

@@ -63,7 +63,7 @@ export async function openDoorClient(ports: Ports): Promise<DoorClient> {
     const sync = engine.syncOf(site)
     sync.couriers.revive(guard.id)
     void sync.send()
-    await puller.loop.run()
+    await puller.started
     return reply
   }
 
@@ -104,10 +104,7 @@ export async function openDoorClient(ports: Ports): Promise<DoorClient> {
     },
     signOut: () => accounts.signOut(),
     setPin: (pin) => accounts.setPin(pin),
-    async takeOver(guardId, pin) {
-      await accounts.takeOver(guardId, pin)
-      void puller.loop.run()
-    },
+    takeOver: (guardId, pin) => accounts.takeOver(guardId, pin),
 
     assess(patron) {
       const { replica, state: site } = accounts.requireSession().site

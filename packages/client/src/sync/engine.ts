@@ -33,7 +33,7 @@ export class Engine {
   private forgottenAtMs = -Infinity
 
   constructor(private readonly device: Device) {
-    this.accounts = new Accounts(device, () => this.puller.live.close())
+    this.accounts = new Accounts(device, () => this.puller.noteSessionChange())
     this.puller = new Puller(device, () => this.accounts.session, this.onPulled.bind(this))
     this.ticks = new Loop(device, 'storage', () => this.tick())
     this.checkIns = new Loop(device, 'sync', () => this.checkIn())

@@ -28,6 +28,8 @@ export class Puller {
   readonly live: Live
   /** Why the last round failed, if it did. */
   failure: unknown = null
+  /** Resolves once the present session has had its first round. */
+  started = Promise.resolve()
   private failures = 0
   private cancelHeldNudge: (() => void) | null = null
 
@@ -42,6 +44,12 @@ export class Puller {
       this.live.close()
       this.cancelHeldNudge?.()
     })
+  }
+
+  /** A round stops the poll when its session ends, so each new session starts it again. */
+  noteSessionChange(): void {
+    this.live.close()
+    this.started = this.loop.run()
   }
 
   /** Each photo that this phone uploads nudges it too, and a pull for every one would slow a long backlog. */
