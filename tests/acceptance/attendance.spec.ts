@@ -21,6 +21,8 @@ test('AC2 a guard enrols, holds a score of 85 for a second, and is on duty in th
   await door.signIn()
   await door.see('Face Enrolment')
   await door.look('consent')
+  // As on a phone, where the attempt's camera starts well after the enrolment's has gone.
+  await door.page.evaluate(() => Object.assign(window, { cameraStartMs: 1_000 }))
   await door.tap('I agree')
   await door.show(faceSvg(2))
   for (const number of [1, 2, 3]) await door.tap(`Take photo ${number} of 3`)

@@ -25,6 +25,7 @@ export function installCamera({ width, height }: { width: number; height: number
   Object.assign(window, { holdUp })
   navigator.mediaDevices.getUserMedia = async () => {
     if (Reflect.get(window, 'isCameraDenied')) throw new DOMException('Denied', 'NotAllowedError')
+    await new Promise((resolve) => setTimeout(resolve, Reflect.get(window, 'cameraStartMs')))
     return canvas.captureStream()
   }
   // Until it plays, a video may miss frames.

@@ -1,7 +1,7 @@
 import { LIMITS, text } from '@venue-door/protocol'
 import { ATTENDANCE, FACE_ADVICE, type FrameResult } from '@venue-door/protocol/routes/attendance'
 import { useMachine } from '@xstate/react'
-import { type ReactNode, useEffect, useRef, useState } from 'react'
+import { type ReactNode, useRef, useState } from 'react'
 import { View } from 'react-native'
 import type { CameraHandle } from '../../platform/camera/types'
 import { useClient, useMe } from '../../session/client'
@@ -10,6 +10,7 @@ import { DialogButton } from '../../ui/dialog'
 import { Prompt } from '../../ui/prompt'
 import { SHARE_ROW } from '../../ui/screen'
 import { layout } from '../../ui/theme'
+import { useSteady } from '../../ui/use-steady'
 import { FaceCamera, type LentCamera } from './face-camera'
 import { attendanceMachine } from './machine'
 
@@ -35,9 +36,11 @@ export function FaceCheck({ camera, askButton, wayOut }: Props): ReactNode {
   const [numberWorn, setNumberWorn] = useState(me.numberWorn)
   const takeFrame = async (): Promise<Uint8Array> => (lens.current as CameraHandle).takeFrame()
   const [state, send] = useMachine(attendanceMachine, { input: { client, takeFrame } })
-  useEffect(() => {
-    if (camera.status === 'ready') send({ type: 'start' })
-  }, [camera.status, send])
+  // Straight after enrolment `camera.status` is still that of its camera, so this one's own word starts the attempt.
+  const onStatus = useSteady((status: 'ready' | 'denied') => {
+    camera.onStatus(status)
+    if (status === 'ready') send({ type: 'start' })
+  })
   const { result, selfie, failureCount, error } = state.context
   const isStuck = error !== null || camera.status === 'silent'
   const isPaused = state.matches('failed') || state.matches('lapsed') || state.matches('unavailable')
@@ -49,7 +52,7 @@ export function FaceCheck({ camera, askButton, wayOut }: Props): ReactNode {
     : adviceFor(result, selfie !== null) + attempt
   return (
     <>
-      <FaceCamera ref={lens} camera={camera} advice={advice} score={String(result?.score ?? '–')} />
+      <FaceCamera ref={lens} camera={{ ...camera, onStatus }} advice={advice} score={String(result?.score ?? '–')} />
       <Banner tone="stop">{error}</Banner>
       <View style={[layout.stack, { gap: 8 }]}>
         {(failureCount >= ATTENDANCE.attemptsBeforeHelp || isStuck) && askButton}

@@ -22,13 +22,18 @@ export function stillOf(source: Promise<ImageBitmap>): Still {
   return { source, jpeg, release }
 }
 
+function requirePicture(video: HTMLVideoElement): void {
+  if (video.readyState < video.HAVE_CURRENT_DATA) throw new Error('The camera is not ready yet. Try again.')
+}
+
 /** Copying a frame holds up the page, so the verdict is drawn first. A camera's picture lags by more than that wait. */
 export function stillFromVideo(video: HTMLVideoElement): Still {
-  if (video.readyState < video.HAVE_CURRENT_DATA) throw new Error('The camera is not ready yet. Try again.')
+  requirePicture(video)
   return stillOf(afterDrawing().then(() => createImageBitmap(video)))
 }
 
 export async function frameFromVideo(video: HTMLVideoElement): Promise<Uint8Array> {
+  requirePicture(video)
   const image = await createImageBitmap(video)
   return encode(image, FRAME).finally(() => image.close())
 }
