@@ -11,7 +11,7 @@ const newPath = scratchPaths()
 const dataDir = newPath()
 vi.useFakeTimers({ toFake: ['setInterval'] })
 const { db, close } = await openDatabase({ dataDir })
-afterAll(close)
+afterAll(() => close().finally(vi.useRealTimers))
 await sql`create table notes (text text)`.execute(db)
 
 const first = async (query, on = db) => (await query.execute(on)).rows[0]
@@ -28,11 +28,10 @@ test('each commit flushes the log to the disk before it is acknowledged', async 
   const log = fs.statSync(join(dataDir, 'database/pg_wal', name)).ino
   const { fsyncSync } = fs
   let logFlushes = 0
-  const spy = vi.spyOn(fs, 'fsyncSync').mockImplementation((fd) => {
+  vi.spyOn(fs, 'fsyncSync').mockImplementation((fd) => {
     if (fs.fstatSync(fd).ino === log) logFlushes++
     fsyncSync(fd)
   })
-  onTestFinished(() => spy.mockRestore())
   for (let commits = 1; commits <= 10; commits++) {
     await sql`insert into notes values ('kept')`.execute(db)
     expect(logFlushes).toBeGreaterThanOrEqual(commits)
