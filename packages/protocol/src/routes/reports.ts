@@ -13,6 +13,8 @@ export const NightFigures = z.object({
   refusals: Tally,
   overrides: Tally,
   peakOccupancy: z.int(),
+  /** As it was set when the night ended. */
+  capacity: z.int(),
   medianCheckMs: z.number().nullable(),
   /** Each half hour from 06:00 until the night's end, or now. */
   slots: z.array(z.object({ startsAt: z.string(), arrivals: z.int(), peak: z.int(), inside: z.int() })),

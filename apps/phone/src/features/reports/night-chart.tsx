@@ -3,7 +3,7 @@ import { localTime } from '@venue-door/rules'
 import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 import Svg, { G, Line, Polyline, Rect, Text as SvgText } from 'react-native-svg'
-import { useView } from '../../session/client'
+import { useCalendar } from '../../session/client'
 import { Text } from '../../ui/text'
 import { colors, fonts, layout } from '../../ui/theme'
 
@@ -34,13 +34,13 @@ function busyRange(nights: Slots[]): { first: number; count: number } {
 }
 
 export function NightChart({ figures, weekBefore }: { figures: NightFigures; weekBefore: NightFigures }): ReactNode {
-  const { calendar, venue } = useView()
+  const calendar = useCalendar()
   const [width, setWidth] = useState(300)
   const { first, count } = busyRange([figures.slots, weekBefore.slots])
   if (count === 0) return null
   const [now, before] = [figures, weekBefore].map(({ slots }) => slots.slice(first, first + count)) as [Slots, Slots]
   const most = Math.max(
-    venue.capacity,
+    figures.capacity,
     figures.peakOccupancy,
     weekBefore.peakOccupancy,
     ...now.map(({ arrivals }) => arrivals),
@@ -51,7 +51,7 @@ export function NightChart({ figures, weekBefore }: { figures: NightFigures; wee
   const points = (slots: Slots): string =>
     [`${x(0)},${y(0)}`, ...slots.map(({ inside }, index) => `${x(index + 1)},${y(inside)}`)].join(' ')
   const labelEvery = 2 * Math.ceil(28 / step)
-  const summary = `Arrivals and people inside through the night. At most ${figures.peakOccupancy} were inside, of a capacity of ${venue.capacity}.`
+  const summary = `Arrivals and people inside through the night. At most ${figures.peakOccupancy} were inside, of a capacity of ${figures.capacity}.`
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View role="img" aria-label={summary}>
@@ -77,8 +77,8 @@ export function NightChart({ figures, weekBefore }: { figures: NightFigures; wee
           <Line
             x1={LEFT}
             x2={x(count)}
-            y1={y(venue.capacity)}
-            y2={y(venue.capacity)}
+            y1={y(figures.capacity)}
+            y2={y(figures.capacity)}
             stroke={colors.caution}
             strokeWidth={2}
           />

@@ -8,9 +8,10 @@ import { exportLinkRoute } from '@venue-door/protocol/routes/exports'
 import { findPeopleRoute, recordPoliceRequestRoute } from '@venue-door/protocol/routes/privacy'
 import { nightReportRoute } from '@venue-door/protocol/routes/reports'
 import { confirmShiftEventRoute } from '@venue-door/protocol/routes/shifts'
-import { afterAll, expect, test } from 'vitest'
+import { changeSettingsRoute, venueRoute } from '@venue-door/protocol/routes/venue'
+import { afterAll, expect, onTestFinished, test } from 'vitest'
 import { csvRows, exported, imageCount, pdfText, squeezed } from '../../../test/exports'
-import { jpeg, PATRON, startTestServer } from '../../../test/harness'
+import { jpeg, PATRON, START, startTestServer } from '../../../test/harness'
 import { uploadPhoto } from '../../../test/photos'
 import { INCIDENT, INSPECTION } from '../../../test/samples'
 
@@ -184,6 +185,23 @@ test('the night report counts each night apart, and a night when the clocks go b
     { startsAt: '2026-04-04T12:00:00.000Z', arrivals: 2, peak: 2, inside: 1 },
   ])
   expect([figures.slots.length, weekBefore.slots.length, weekBefore.allowedCount]).toEqual([50, 48, 1])
+})
+
+test("a night's report keeps the capacity of that night", async () => {
+  onTestFinished(() => server.setTime(START))
+  const supervisor = await server.addVenue({ capacity: 300 })
+  for (const [day, changes] of [
+    ['21', { minAge: 21 }],
+    ['22', { capacity: 250 }],
+    ['24', { capacity: 400 }],
+  ]) {
+    server.setTime(`2026-07-${day}T12:00:00Z`)
+    await supervisor.call(changeSettingsRoute, { body: { ...(await supervisor.call(venueRoute)), ...changes } })
+  }
+  const capacities = ['20', '21', '22', '23', '24'].map(
+    async (day) => (await supervisor.call(nightReportRoute, { query: { night: `2026-07-${day}` } })).figures.capacity,
+  )
+  expect(await Promise.all(capacities)).toEqual([300, 300, 250, 250, 400])
 })
 
 test("neither a namesake's incident nor details that were corrected away reach the wrong person's export", async () => {

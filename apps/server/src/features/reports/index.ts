@@ -5,6 +5,7 @@ import { sql } from 'kysely'
 import type { Feature } from '../../feature'
 import { route } from '../../http/route'
 import { venueCalendar } from '../venue/calendar'
+import { capacityOn } from './capacity'
 import { nightSlots, type ReportScope } from './night-slots'
 
 /** Typed reasons that differ only in letter case are one. */
@@ -33,6 +34,7 @@ async function figuresFor(scope: ReportScope, night: string): Promise<NightFigur
     ...totals,
     night,
     slots,
+    capacity: await capacityOn(scope, night),
     deniedCount: denied.length,
     overrideCount: overridden.length,
     refusals: tally(denied.map(({ denyReason }) => denyReason || 'No reason given')),
