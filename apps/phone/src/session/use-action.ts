@@ -5,7 +5,7 @@ export function messageOf(failure: unknown): string {
 }
 
 export interface Action {
-  /** Ignored while another is running, so a double tap acts once. */
+  /** Ignored while another is running, so a double tap acts once. Whatever calls it should show `isBusy`. */
   run(work: () => Promise<unknown>): Promise<void>
   isBusy: boolean
   error: string | null

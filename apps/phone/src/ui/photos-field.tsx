@@ -33,7 +33,7 @@ export function PhotosField<Values extends FieldValues, Parsed>(field: InForm<Va
       onChange([...photos, new FormPhoto(() => jpeg)])
       still.release()
     })
-  const isFull = photos.length >= LIMITS.photosPerRecord
+  const mayAdd = photos.length < LIMITS.photosPerRecord && !action.isBusy
   return (
     <Labelled label={field.label} error={action.error ?? error}>
       <View style={layout.wrap}>
@@ -46,8 +46,8 @@ export function PhotosField<Values extends FieldValues, Parsed>(field: InForm<Va
         ))}
       </View>
       <View style={layout.wrap}>
-        <Button label="Take a photo" disabled={isFull} style={SHARE_ROW} onPress={() => add(pickPhoto)} />
-        <Button label="Choose a photo" disabled={isFull} style={SHARE_ROW} onPress={() => add(files.choosePhoto)} />
+        <Button label="Take a photo" disabled={!mayAdd} style={SHARE_ROW} onPress={() => add(pickPhoto)} />
+        <Button label="Choose a photo" disabled={!mayAdd} style={SHARE_ROW} onPress={() => add(files.choosePhoto)} />
       </View>
     </Labelled>
   )

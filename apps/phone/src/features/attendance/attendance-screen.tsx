@@ -78,7 +78,7 @@ export function AttendanceScreen(): ReactNode {
           detail="The door works without one. Entries that you log before clocking on are marked."
         >
           {wayOut}
-          <Button label="Try again" onPress={() => run(client.syncNow)} />
+          <Button label="Try again" disabled={isBusy} onPress={() => run(client.syncNow)} />
         </Notice>
       )
     }

@@ -7,6 +7,7 @@ import {
 } from '@venue-door/protocol/routes/ban-import'
 import { counted, formatInstant } from '@venue-door/rules'
 import { type ReactNode, useState } from 'react'
+import { View } from 'react-native'
 import { files } from '../../platform/files'
 import { toasts } from '../../platform/toasts'
 import { guardName, useClient, useView } from '../../session/client'
@@ -109,7 +110,9 @@ export function ImportScreen(): ReactNode {
           <Text kind="strong">
             {draft.name}: {counted(draft.list.rows.length, 'row')} read, {draft.list.newCount} new
           </Text>
-          <ImportPreview {...draft} onChange={(options) => run(() => preview(draft, options))} />
+          <View style={[{ gap: 12 }, isBusy && { opacity: 0.5, pointerEvents: 'none' }]}>
+            <ImportPreview {...draft} onChange={(options) => run(() => preview(draft, options))} />
+          </View>
         </Scroll>
       ) : (
         <PastImports />

@@ -49,6 +49,7 @@ export function GuardActions({ guard }: { guard: Guard }): ReactNode {
         {active && (
           <Button
             label="Password code"
+            disabled={isBusy}
             onPress={() => run(() => client.call(passwordCodeRoute, { params }).then(setCode))}
           />
         )}
