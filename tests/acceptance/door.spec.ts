@@ -186,6 +186,14 @@ test("a denial keeps what was typed, and never takes the next patron's code", as
   await door.open()
   await door.tap('Deny')
   await door.showCode(clean)
+  // A slow disk, so that the code is in view while the denial is being saved.
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype
+    Worker.prototype.postMessage = function (message, ...rest) {
+      if (message?.data?.source !== 'commit') return postMessage.call(this, message, ...rest)
+      setTimeout(() => postMessage.call(this, message, ...rest), 500)
+    }
+  })
   await door.tap('No ID')
   await door.takeFace()
   await door.tap('Edit details')

@@ -8,6 +8,8 @@ export interface Action {
   /** Ignored while another is running, so a double tap acts once. Whatever calls it should show `isBusy`. */
   run(work: () => Promise<unknown>): Promise<void>
   isBusy: boolean
+  /** True from the first instant, where `isBusy` waits for `busyAfterMs` and a render. */
+  isRunning(): boolean
   error: string | null
 }
 
@@ -30,5 +32,5 @@ export function useAction({ busyAfterMs = 0 } = {}): Action {
     isRunning.current = false
     setIsBusy(false)
   }
-  return { run, isBusy, error }
+  return { run, isBusy, isRunning: () => isRunning.current, error }
 }

@@ -44,7 +44,7 @@ export function CheckPatronScreen(): ReactNode {
   const draft = useRef<() => Details>(null)
   const codes = useFreshCodes()
   const [isDenying, setIsDenying] = useState(false)
-  const { run, isBusy, error } = useAction({ busyAfterMs: 250 })
+  const { run, isBusy, isRunning, error } = useAction({ busyAfterMs: 250 })
   const isReadOnly = useIsReadOnly()
   const isShown = useContext(ShownContext) && !isReadOnly
   const cameraStatus = useCameraStatus(isShown)
@@ -83,9 +83,10 @@ export function CheckPatronScreen(): ReactNode {
       go.to('New ban', { patron: { ...check.details, photos: [check.facePhoto?.jpeg, check.idPhoto?.jpeg] } }),
   }
   const act = useSteady((action: CameraAction | CardAction) => actions[action]())
-  const onCode = useSteady(
-    (text: string) => codes.isFresh(text) && send({ type: 'code', reading: readCode(text, { today: today() }) }),
-  )
+  // A code that was read while a denial is being saved would be thrown away with that check.
+  const onCode = useSteady((text: string) => {
+    if (!isRunning() && codes.isFresh(text)) send({ type: 'code', reading: readCode(text, { today: today() }) })
+  })
 
   // The form and the card cover the camera, which stays warm beneath them, as it last was.
   const isCovered = step === 'details' || step === 'card'
