@@ -229,3 +229,79 @@ test('copies of a birth date that differ are reported', () => {
     { field: 'dob', values: ['1974-08-12', '1971-08-12'] },
   ])
 })
+
+test.each([
+  ['a spaced dot after a field number', '1 . QUILL|2. MARA JUNE'],
+  ['one number for both halves', 'OKLAHOMA|DRIVER LICENSE|1 2 QUILL, MARA JUNE'],
+  ['a field letter', 'Name/Surname/Nom|a) QUILL|Vornamen/Given names/Prenon|MARA JUNE'],
+  ['an unlisted translation before a label', 'SURNAME|QUILL|GIVEN NAME|MARA JUNE|SUGU / SEX'],
+  ['unlisted words before a label', 'SURNAME|QUILL|GIVEN NAME|MARA JUNE|LUOGO E DATA DI NASCITA'],
+  ['"Name" for the given names', 'SURNAME|QUILL|VARDAS / NAME|MARA JUNE'],
+  ['one glued label, and one misread', 'W QUILL|FNMARA JUNE'],
+  ['a 1 read as a letter', 'I QUILL|MARA JUNE|7 ELM STREET'],
+  ['a lost space', 'QUILL, MaraJune|7 ELM STREET'],
+  ['a signature above it', 'HAWAII|DRIVER LICENSE|Mara Quiil|QUILL, MARA JUNE|7 ELM STREET'],
+])('reads a name with %s', (_, card) => {
+  expect(read(...card.split('|'), 'DOB 1998-07-03').fields.fullName).toBe('MARA JUNE QUILL')
+})
+
+test.each([
+  ["10'LEARY|2 MARA", "MARA O'LEARY"],
+  ['QUILL, DanieI|7 ELM STREET', 'DANIEL QUILL'],
+  ['California|DRIVER LICENSE|LN WASHINGTON|FN MARA', 'MARA WASHINGTON'],
+  ['California|DRIVER LICENSE|FN MARA JUNE|7 ELM STREET', null],
+])('reads the name in %s as %s', (card, name) => {
+  expect(read(...card.split('|'), 'DOB 1998-07-03').fields.fullName).toBe(name)
+})
+
+test.each([
+  ['4d No. MY447190', 'MY447190'],
+  ['5. 28LD44719', '28LD44719'],
+  ['5 a DK447190', 'DK447190'],
+  ['5. 04471/90/2113', '04471902113'],
+  ['Licence No QU-IL-LM-J447HZ', 'QUILLMJ447HZ'],
+  ['INDIANA|OPERATOR LICENSE|4d DL N 4471-90-2113', '4471902113'],
+  ['California|DRIVER LICENSE|DLN4471902', 'N4471902'],
+  ['REINO DE ESPANA|DN 44719021D|NUM SOPORTE CAA123456', '44719021D'],
+  ['IDENTITY CARD|44719021130|123456|A44B71902', 'A44B71902'],
+])('reads the number in %s', (card, number) => {
+  expect(read(...card.split('|')).fields.idNumber).toBe(number)
+})
+
+test.each(['D0823/07/1998', 'DOB 23/0711998', 'DOB 23107/1998', 'DOB 23 07 98'])(
+  'reads the birth date in %s',
+  (line) => {
+    expect(read(line, 'EXPIRY 23/07/2030').fields.dob).toBe('1998-07-23')
+  },
+)
+
+test('doubt in a letter of the month matters only where it could be another month', () => {
+  const unsureOf = (text, letter) =>
+    readPrint([{ text, confidences: [...text].map((character) => (character === letter ? 0.5 : 1)) }], options)
+  expect(unsureOf('DOB 23 OCT 1998', 'O').fields.dob).toBe('1998-10-23')
+  expect(unsureOf('DOB 23 JUL 1998', 'L').fields.dob).toBeNull()
+})
+
+test.each([
+  ['American wording and no issuer', 'DOB 03/07/2008|EYES BRO'],
+  ['a state that may be a surname', 'RESIDENCE PERMIT|WASHINGTON|MARA|DOB 03/07/2008'],
+  ['a date that contradicts the issuer', 'SOUTH AUSTRALIA|DOB 03/07/2008|EXPIRY 03/27/2030'],
+  ['a Canadian issuer', "NOVA SCOTIA|DRIVER'S LICENCE|DOB 03/07/2008"],
+])('a birth date that reads both ways stays empty with %s', (_, card) => {
+  expect(read(...card.split('|')).fields.dob).toBeNull()
+})
+
+test('a title names the issuer, over a surname or a street', () => {
+  const title = { text: 'Florida', box: { x: 0, y: -60, width: 200, height: 50 } }
+  const card = drawn('DRIVER LICENSE\nMARA\nWASHINGTON\n7 ELM STREET\nDOB 07/03/1998')
+  expect(readPrint([title, ...card], options).issuer).toBe('US-FL')
+  expect(read('DRIVING LICENCE', 'IRELAND', '8. 7 VICTORIA DRIVE, CORK').issuer).toBe('IE')
+})
+
+test("the print on a card's back does not supply the holder's name", () => {
+  const zone = ['I<UTOD231458907<<<<<<<<<<<<<<<', '7408122F1204159UTO<<<<<<<<<<<6']
+  expect(read('PARENTS', 'TOM QUILL', '01.02.2002', ...zone).fields).toMatchObject({
+    fullName: null,
+    dob: '1974-08-12',
+  })
+})

@@ -21,7 +21,8 @@ function crossCheck(zone: IdReading, print: CardReading): IdReading {
   const printed = print.reading.fields
   const fields = { ...zone.fields }
   const { disagreements, alternatives } = zone
-  fields.fullName ??= printed.fullName
+  // The back of a card names parents and places, and has no birth date in print.
+  if (printed.dob || zone.documentKind === 'passport') fields.fullName ??= printed.fullName
   fields.gender ??= printed.gender
   fields.idNumber ??= printed.idNumber
   for (const field of ['dob', 'idExpiry'] satisfies DateFieldName[]) {

@@ -15,6 +15,9 @@ const FEWEST_CARD_LINES = 8
 const MOST_TILT_RADIANS = 0.2
 /** Lines within this many line heights of each other belong to one document. */
 const NEIGHBOUR_HEIGHTS = 7
+/** Columns stand further apart than rows. */
+const COLUMN_REACH = 1.5
+const ZONE_ROW_ASPECT = 13
 
 /** The lines of one document. They run along `angle` or, on a card held upside down, against it. */
 export interface Page {
@@ -28,13 +31,17 @@ const usualHeight = (lines: readonly Region[]): number =>
     0.5,
   )
 
+const isLongRow = ({ width, height }: Region): boolean => width > ZONE_ROW_ASPECT * height
+
 /** The largest group of lines that lie near each other, which leaves out signs and labels in the background. */
 function mainGroup({ lines, angle }: Page): Region[] {
   const reach = NEIGHBOUR_HEIGHTS * usualHeight(lines)
   const areNear = (first: Region, second: Region) => {
     const [a, b] = [boundsAlong(first, angle), boundsAlong(second, angle)]
     const across = Math.max(a.x - b.x - b.width, b.x - a.x - a.width)
-    return across < reach && Math.abs(a.y - b.y) < reach
+    // On the back of a card, a wide blank may part the zone's long rows from the small print.
+    const zoneWidth = Math.max(0, ...[first, second].filter(isLongRow).map(({ width }) => width))
+    return across < COLUMN_REACH * reach && Math.abs(a.y - b.y) < Math.max(reach, zoneWidth / 2)
   }
   const left = new Set(lines)
   let largest: Region[] = []
@@ -65,7 +72,9 @@ function wholeAlong({ whole }: Picture, angle: number): Region {
 export async function findText(run: RunModel, picture: Picture): Promise<Page> {
   let found = await detectLines(run, picture, picture.whole, USUAL_PIXELS)
   let viewAngle = 0
-  if (mainGroup(found).length < FEWEST_CARD_LINES) {
+  const seen = mainGroup(found)
+  // A card's back has few lines, and a closer look loses its zone's large print.
+  if (seen.length < FEWEST_CARD_LINES && seen.filter(isLongRow).length < 3) {
     const view = wholeAlong(picture, found.angle)
     viewAngle = view.angle
     found = await detectLines(run, picture, view, CLOSE_PIXELS)

@@ -1,4 +1,5 @@
 import { ALPHABET } from './alphabet'
+import { withFillers } from './fillers'
 import type { Models, Tensor } from './models'
 import { brightnessOf, type Picture, stretchContrast } from './picture'
 import type { Region } from './region'
@@ -26,7 +27,7 @@ export interface RecognisedText {
 /** The recogniser answers once for each this many columns. */
 const STEP_PX = 8
 const MOST_WIDTH_PX = 1600
-const [BLANK, SPACE] = [0, 1]
+const [BLANK, SPACE, FILLER] = [0, 1, ALPHABET.indexOf('<') + 1]
 
 /** The likeliest class at each step, with repeats and blanks dropped. Spaces are left as odds for `findWordGaps`. */
 function decode({ data, dims }: Tensor): Glyph[] {
@@ -44,7 +45,8 @@ function decode({ data, dims }: Tensor): Glyph[] {
       last.confidence = Math.max(last.confidence, confidence)
       last.x += STEP_PX / 2
     } else {
-      glyphs.push({ character: ALPHABET[best - 1] ?? '', confidence, x: (step + 0.5) * STEP_PX, spaceBefore })
+      const character = ALPHABET[best - 1] ?? ''
+      glyphs.push({ character, confidence, x: (step + 0.5) * STEP_PX, spaceBefore, filler: odds[FILLER] ?? 0 })
       spaceBefore = 0
     }
     previous = best
@@ -60,8 +62,11 @@ export async function recognise(models: Models, picture: Picture, line: Region, 
   const data = stretchContrast(picture.sample(region, width, height), 1)
   const brightness = brightnessOf(data)
   const glyphs = decode(await models[look.model]({ data, dims: [1, 3, height, width] }))
+  const isZoneRow = glyphs.filter(({ character }) => character === '<').length > 1
   const gaps = findWordGaps(glyphs, brightness, width)
-  const characters = glyphs.flatMap((glyph, at) => (gaps[at] ? [{ character: ' ', confidence: 1 }, glyph] : [glyph]))
+  const characters = isZoneRow
+    ? withFillers(glyphs)
+    : glyphs.flatMap((glyph, at) => (gaps[at] ? [{ character: ' ', confidence: 1 }, glyph] : [glyph]))
   return {
     text: characters.map(({ character }) => character).join(''),
     confidences: characters.map(({ confidence }) => confidence),

@@ -7,7 +7,17 @@ export interface Glyph {
   x: number
   /** The recogniser's odds that a space comes before it. */
   spaceBefore: number
+  /** Its odds that this is a machine-readable zone's filler. */
+  filler: number
 }
+
+/** The lower the recogniser's odds of a space, the more clear paper it takes, in letter pitches. */
+const SPACE_SIGNS = [
+  { odds: 0.5, pitches: -Infinity },
+  { odds: 0.04, pitches: 0.22 },
+  { odds: 0.008, pitches: 0.27 },
+  { odds: 0, pitches: 0.45 },
+]
 
 /** For each column, how far its pixels stray from the paper's shade, as a share of the usual stroke's. */
 function inkByColumn(brightness: Float32Array, width: number): Float32Array {
@@ -23,6 +33,12 @@ function inkByColumn(brightness: Float32Array, width: number): Float32Array {
   const stroke = Math.max(0.01, quantile(ink, 0.75))
   return ink.map((value) => value / stroke)
 }
+
+export const pitchOf = (glyphs: readonly Glyph[]): number =>
+  quantile(
+    glyphs.slice(1).map(({ x }, at) => x - (glyphs[at]?.x ?? 0)),
+    0.5,
+  )
 
 function widestClearRun(ink: Float32Array, from: number, to: number): number {
   let [widest, run] = [0, 0]
@@ -42,13 +58,10 @@ export function findWordGaps(glyphs: readonly Glyph[], brightness: Float32Array,
   const pairs = glyphs.slice(1).map((glyph, at) => ({ from: glyphs[at]?.x ?? 0, to: glyph.x }))
   const clearRuns = pairs.map(({ from, to }) => widestClearRun(ink, from, to))
   const usualRun = quantile(clearRuns, 0.5)
-  const pitch = quantile(
-    pairs.map(({ from, to }) => to - from),
-    0.5,
-  )
+  const pitch = pitchOf(glyphs)
   return glyphs.map(({ spaceBefore }, at) => {
     if (at === 0) return false
     const extraPitches = ((clearRuns[at - 1] ?? 0) - usualRun) / pitch
-    return spaceBefore > 0.5 || extraPitches > 0.45 || (spaceBefore > 0.04 && extraPitches > 0.22)
+    return SPACE_SIGNS.some(({ odds, pitches }) => spaceBefore >= odds && extraPitches > pitches)
   })
 }

@@ -1,4 +1,4 @@
-import { boundsAlong, type Look, type Page, type RecognisedText, type Region, turned } from '@venue-door/ocr'
+import { boundsAlong, type Look, type Page, type RecognisedText, type Region, rotate, turned } from '@venue-door/ocr'
 import type { PrintLine } from '../reading'
 import { lettersAndDigits, plainCapitals } from '../text'
 
@@ -21,10 +21,14 @@ export function meanConfidence({ confidences }: RecognisedText): number {
   return confidences.reduce((sum, confidence) => sum + confidence, 0) / Math.max(1, confidences.length)
 }
 
+const countNameGaps = ({ text }: RecognisedText): number => text.split(/(?<=[A-Z]{3}) (?=[A-Z]{3}|[A-Z](?: |$))/).length
+
 /** Three looks of one length vote on each character. */
 function outvoted(best: RecognisedText, second: RecognisedText, third: RecognisedText): RecognisedText {
   const votes = best.confidences.map((_, at) => {
-    const winner = second.text[at] === third.text[at] ? second : best
+    // A filler may stand in for a letter that was lost.
+    const isLostLetter = second.text[at] === '<' && /[^KCSZ]/.test(best.text.charAt(at))
+    const winner = second.text[at] === third.text[at] && !isLostLetter ? second : best
     const character = winner.text.charAt(at)
     const backers = [best, second, third].filter(({ text }) => text[at] === character)
     const hasRivalDigit = [best, second, third].some(
@@ -43,13 +47,21 @@ function outvoted(best: RecognisedText, second: RecognisedText, third: Recognise
 }
 
 /** The reading that most looks agree on or, without agreement, the surest and fullest. */
-function settle(looks: readonly RecognisedText[]): RecognisedText {
+function settle(all: readonly RecognisedText[]): RecognisedText {
+  // A zone's fillers are often read as letters, so a look that saw them is the better one.
+  const withFillers = all.filter(({ text }) => text.includes('<<'))
+  const looks = withFillers.length > 0 ? withFillers : all
   const votes = (look: RecognisedText) => looks.filter((other) => keyOf(look) && keyOf(other) === keyOf(look)).length
   const longest = Math.max(1, ...looks.map((look) => keyOf(look).length))
   const merit = (look: RecognisedText) => meanConfidence(look) + (0.5 * keyOf(look).length) / longest
-  const score = (look: RecognisedText) => votes(look) + merit(look) + (look === looks[0] ? 0 : 0.03)
+  const score = (look: RecognisedText) => votes(look) + merit(look) + (look === all[0] ? 0 : 0.03)
   const best = looks.reduce((a, b) => (score(b) > score(a) ? b : a))
-  if (votes(best) > 1) return { ...best, confidences: best.confidences.map(Math.sqrt) }
+  if (votes(best) > 1) {
+    // A space between names is lost far more often than invented.
+    const spaced =
+      looks.find((look) => keyOf(look) === keyOf(best) && countNameGaps(look) > countNameGaps(best)) ?? best
+    return { ...spaced, confidences: spaced.confidences.map(Math.sqrt) }
+  }
   const rivals = looks.filter((look) => look !== best && look.text.length === best.text.length)
   const [second, third] = rivals
   if (second && third) return outvoted(best, second, third)
@@ -96,6 +108,14 @@ export class PageLine {
 
   get isAgreed(): boolean {
     return new Set(this.looks.map(keyOf)).size < this.looks.length
+  }
+
+  /** The same row from `left` to `right`, not yet read. */
+  spanning(left: number, right: number): PageLine {
+    const { x, width } = this.box
+    const shift = rotate((left + right) / 2 - x - width / 2, 0, this.region.angle)
+    const region = { ...this.region, x: this.region.x + shift.x, y: this.region.y + shift.y, width: right - left }
+    return new PageLine(region, this.pageAngle, this.recognise)
   }
 
   /** Gives a core that would stand idle a head start. The look counts only once `lookAgain` asks for it. */

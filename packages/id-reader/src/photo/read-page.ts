@@ -2,6 +2,7 @@ import { type TracedReading, tracePrint } from '../read-print'
 import { hasEssentials, type IdReading, type ReadOptions } from '../reading'
 import { countDigits } from '../text'
 import { lookAt, meanConfidence, type PageLine } from './page-lines'
+import { withWholeZoneRows } from './zone-rows'
 
 /** These bound the time spent on a photo of something that is not a card. */
 const MOST_LINES = 70
@@ -13,6 +14,7 @@ const GENDER_ASPECT = 6.5
 const BATCH_LINES = 3
 const CERTAIN = 0.96
 
+const countNameLetters = (text: string): number => (countDigits(text) > 2 ? 0 : text.replace(/[^A-Z]/g, '').length)
 const isUnread = ({ looks }: PageLine): boolean => looks.length === 0
 const leastConfidence = ({ read }: PageLine): number =>
   Math.min(...read.confidences.filter((_, at) => /\w/.test(read.text.charAt(at))))
@@ -29,7 +31,7 @@ function isComplete({ reading, isCrossChecked }: TracedReading): boolean {
 
 /** Reads a page's likeliest lines first, stops once the fields are sure, and looks again at the lines that gave them. */
 export async function readPage(all: readonly PageLine[], options: ReadOptions): Promise<IdReading> {
-  const lines = all.filter(({ aspect }) => aspect > 0.6).slice(0, MOST_LINES)
+  let lines = all.filter(({ aspect }) => aspect > 0.6).slice(0, MOST_LINES)
   const trace = () =>
     tracePrint(
       lines.map(({ read, box }) => (meanConfidence(read) < 0.55 ? { text: '', box } : { ...read, box })),
@@ -64,8 +66,20 @@ export async function readPage(all: readonly PageLine[], options: ReadOptions): 
     if (lacksOnlyGender(traced.reading)) waiting = waiting.filter(({ aspect }) => aspect < GENDER_ASPECT)
   }
 
+  if (traced.reading.source !== 'mrz' || !hasEssentials(traced.reading)) {
+    const mended = withWholeZoneRows(lines)
+    const rows = mended.filter((line) => !lines.includes(line))
+    lines = mended
+    for (let look = 0; look < 2 && rows.length > 0; look++) {
+      await lookAt(rows)
+      traced = trace()
+    }
+  }
+
   if (!hasEssentials(traced.reading) || !traced.reading.fields.idExpiry) {
-    const worth = (line: PageLine) => Math.min(8, countDigits(line.read.text)) + meanConfidence(line.read)
+    const { fullName, dob, idNumber } = traced.reading.fields
+    const wanted = !fullName && dob && idNumber ? countNameLetters : countDigits
+    const worth = (line: PageLine) => Math.min(8, wanted(line.read.text)) + meanConfidence(line.read)
     const doubtful = lines
       .filter((line) => !isUnread(line) && line.aspect > 2 && leastConfidence(line) < CERTAIN)
       .filter((line) => !hasEssentials(traced.reading) || countDigits(line.read.text) >= 4)

@@ -1,5 +1,6 @@
 import { fullYear, isoDate } from '../dates'
 import type { Meaning } from '../documents/labels'
+import { NORTH_AMERICAN_WORDING } from '../documents/words'
 import type { ReadOptions } from '../reading'
 import { countDigits } from '../text'
 import { type Card, isSpeck } from './card'
@@ -16,6 +17,8 @@ export interface CardDate {
   value: string | null
   /** The same with day and month swapped, where the card does not rule that out. */
   alternative: string | null
+  /** The alternative is as likely as the value. */
+  isOrderDoubted: boolean
   label: Meaning | undefined
   hasFullYear: boolean
   /** The least sure digit's; null where the recogniser does not say. */
@@ -40,24 +43,36 @@ function labelOf(card: Card, date: Cell): Meaning | undefined {
   return leftMeaning ?? (isTaken ? undefined : above?.meaning)
 }
 
-function dateOrder(card: Card, dates: readonly PrintedDate[]) {
+/** `doubted` where the card's signs conflict, and `assumed` where it gives none. */
+function dateOrder(
+  card: Card,
+  dates: readonly PrintedDate[],
+): { isMonthFirst: boolean; basis: 'shown' | 'assumed' | 'doubted' } {
   const open = dates.filter(({ isOrderOpen, year }) => isOrderOpen && year.length === 4)
   const showsDayFirst = open.some(({ day, month }) => day > 12 && month <= 12)
   const showsMonthFirst = open.some(({ day, month }) => month > 12 && day <= 12)
+  const soundsNorthAmerican = card.cells.some(({ line }) => NORTH_AMERICAN_WORDING.test(line.text))
   // Canada's provinces use both orders, where they do not put the year first.
   if (card.issuer && !card.issuer.id.startsWith('CA')) {
     const isMonthFirst = card.issuer.isMonthFirst ?? false
-    return { isMonthFirst, isSettled: !(isMonthFirst ? showsDayFirst : showsMonthFirst) }
+    // A state's name with nothing else American about the card may be the holder's name or birthplace.
+    const isDoubted = isMonthFirst ? showsDayFirst || !(showsMonthFirst || soundsNorthAmerican) : showsMonthFirst
+    return { isMonthFirst, basis: isDoubted ? 'doubted' : 'shown' }
   }
-  if (showsDayFirst !== showsMonthFirst) return { isMonthFirst: showsMonthFirst, isSettled: true }
-  if (open.length > 0 && open.every(({ hasDots }) => hasDots)) return { isMonthFirst: false, isSettled: true }
-  return { isMonthFirst: false, isSettled: false }
+  if (showsDayFirst !== showsMonthFirst) return { isMonthFirst: showsMonthFirst, basis: 'shown' }
+  if (open.length > 0 && open.every(({ hasDots }) => hasDots)) return { isMonthFirst: false, basis: 'shown' }
+  return { isMonthFirst: false, basis: card.issuer || soundsNorthAmerican || showsMonthFirst ? 'doubted' : 'assumed' }
+}
+
+/** Doubt in the O of OCT is no doubt of the date, but one letter parts JUN from JUL and MAR from MAY. */
+function tellingCharacters({ text }: Cell): string {
+  return text.replace(/FEB|AUG|[S5]EP|[O0]CT|N[O0]V|DEC/g, '   ')
 }
 
 /** Every date on the card, with its label. One card uses one order of day and month throughout. */
 export function findCardDates(card: Card, options: ReadOptions): CardDate[] {
   const printed = card.cells.flatMap((cell) => (cell.date ? { cell, date: cell.date } : []))
-  const { isMonthFirst, isSettled } = dateOrder(
+  const { isMonthFirst, basis } = dateOrder(
     card,
     printed.map(({ date }) => date),
   )
@@ -68,9 +83,10 @@ export function findCardDates(card: Card, options: ReadOptions): CardDate[] {
     const wholeYear = hasFullYear ? Number(year) : fullYear(Number(year), options.today, yearsAhead)
     const [asPrinted, swapped] = [isoDate(wholeYear, month, day), isoDate(wholeYear, day, month)]
     const [value, other] = isOrderOpen && isMonthFirst ? [swapped, asPrinted] : [asPrinted, swapped]
-    const alternative = isOrderOpen && !isSettled && other !== value ? other : null
-    const confidences = confidencesOf(cell)
+    const alternative = isOrderOpen && basis !== 'shown' && other !== value ? other : null
+    const confidences = confidencesOf({ ...cell, text: tellingCharacters(cell) })
     const confidence = confidences.length > 0 ? Math.min(...confidences) : null
-    return { cell, value, alternative, label, hasFullYear, confidence }
+    const isOrderDoubted = basis === 'doubted' && alternative !== null
+    return { cell, value, alternative, isOrderDoubted, label, hasFullYear, confidence }
   })
 }

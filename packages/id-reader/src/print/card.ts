@@ -69,6 +69,12 @@ export class Card {
     return (isNear ? [next, ...below] : [...below, next]).filter((cell): cell is Cell => !!cell && !cell.meaning)
   }
 
+  /** Whether some text is the rest of a label, in a language or a spelling that is not listed. */
+  isTranslation(cell: Cell): boolean {
+    const label = this.cells[this.cells.indexOf(cell) - 1]
+    return !!label?.meaning && !label.isFieldNumber && this.#translates(cell, label, label)
+  }
+
   /** Whether `cell` says the same as `label` in another language, as in "Surname / Nom". */
   #translates(cell: Cell, previous: Cell, label: Cell): boolean {
     if (cell.line !== label.line) return false

@@ -27,10 +27,11 @@ export function confidencesOf({ text, characters }: Cell): number[] {
 }
 
 /** A field's number at the start of some text. One that runs on into digits belongs to them, unless it has a dot. */
-const FIELD_NUMBER = /^(4 ?[A-D](?![A-Z]{2}\b)|5[AB]\b|[1-9](?=[.:)]|$| [A-Z]| \d{5})|[12](?=[A-Z][A-Z']))[.:) ]*/
+const FIELD_NUMBER =
+  /^(4 ?[A-D](?![A-Z]{2}\b)|5 ?[AB](?=[ .:]+[A-Z]{2}\d)|5[AB]\b|[1-9](?= ?[.:)]|$| [A-Z]| \d{5})|[12](?= ?0'|[A-Z][A-Z']))[.:) ]*/
 const TRAILING_FIELD_NUMBER = / (4[A-D]|5[AB]|[1-9](?=\.))[.:) ]*$/
 const NUMBER_BEFORE_LABEL = /(?<=\w{4}.* )(?:[39]|9A|1[25-9]) ?$/
-/** California and Texas set LN and FN so close to the name that no space is read. */
+/** California and Texas set LN and FN so close to the name that no space is read. "FNU" stands for no first name. */
 const GLUED_NAME_LABELS: Record<string, Meaning> = { LN: 'familyName', FN: 'givenNames' }
 
 function fieldNumbersIn(text: string, start: number, numbering: Numbering, isValue: boolean): Piece[] {
@@ -52,15 +53,22 @@ function gapsBetween(text: string, pieces: readonly Piece[]): (Span & { before: 
   })
 }
 
-function piecesOf({ text }: Line, numbering: Numbering, hasGluedLabels: boolean): Piece[] {
+function piecesOf({ text }: Line, numbering: Numbering): Piece[] {
   const pieces: Piece[] = findDates(text).map((date) => ({ start: date.start, end: date.end, date }))
-  const glued = hasGluedLabels ? GLUED_NAME_LABELS[text.slice(0, 2)] : undefined
+  const glued = GLUED_NAME_LABELS[/^[LF]N(?!U\b)(?=[A-Z][A-Z'])/.exec(text)?.[0] ?? '']
   if (glued) pieces.push({ start: 0, end: 2, meaning: glued })
   for (const { start, end, phrase } of findPhrases(text, pieces)) {
     // In "ID NO ID1234567", the second ID is part of the number.
     const isNumberPrefix = phrase.meaning === 'maybeNumber' && /\d/.test(text.charAt(end))
     if (isNumberPrefix && pieces.some((other) => other.meaning === 'number' && other.end <= start)) continue
     pieces.push({ start, end, meaning: phrase.meaning, documentKind: phrase.documentKind })
+  }
+  for (const { start, end, before } of gapsBetween(text, pieces)) {
+    // In "SUGU / SEX", the unknown word is the same label in another language.
+    const label = pieces.find(
+      (piece) => piece.meaning && piece.start >= end && /^[ .]*\/ ?$/.test(text.slice(end, piece.start)),
+    )
+    if (label && !before && !/\d/.test(text.slice(start, end))) label.start = start
   }
   for (const label of pieces.filter(({ meaning }) => meaning && numbering === 'northAmerican')) {
     // As in "1234567 3 DOB", where the 3 is not the number's last digit.
@@ -74,11 +82,8 @@ function piecesOf({ text }: Line, numbering: Numbering, hasGluedLabels: boolean)
 
 /** Cuts lines into cells, in reading order. */
 export function cutCells(lines: readonly Line[], numbering: Numbering): Cell[] {
-  const hasGluedLabels = Object.keys(GLUED_NAME_LABELS).every((label) =>
-    lines.some(({ text }) => text.startsWith(label)),
-  )
   return lines.flatMap((line) =>
-    piecesOf(line, numbering, hasGluedLabels).map(({ start, end, meaning, isFieldNumber, documentKind, date }) => {
+    piecesOf(line, numbering).map(({ start, end, meaning, isFieldNumber, documentKind, date }) => {
       const characters = line.characters.slice(start, end)
       const [left, right] = [characters[0]?.left ?? 0, characters.at(-1)?.right ?? 0]
       const box = { ...line.box, x: left, width: right - left }

@@ -16,8 +16,12 @@ const US_WORDING = [/LICENSE/, /\d ?[LI1]BS?\b|\bWGT|\bWT\b/, /\d['’] ?-? ?\d\
 
 /** Anything less could be a person called Georgia, or a street. */
 const ENOUGH_EVIDENCE = 3
+/** No holder's name stands at the top, this much larger than the rest. */
+const TITLE_SIZE = 1.6
 const NAME_SKELETONS = ISSUERS.flatMap((issuer) => issuer.names.map((name) => ({ issuer, wanted: skeletonOf(name) })))
-const HEADING_WORDS = /STATE|COMMONWEALTH|GOVERNMENT|REPUBLI|DRIV|LICEN|AUSTRALIA|USA|CARD|DVLA/
+const HEADING_WORDS =
+  /STATE|COMMONWEALTH|REINO|KONINKRIJK|GOVERNMENT|REPUBLI|DRIVER|DRIVING|LICEN|AUSTRALIA|USA|CARD|DVLA/
+const HOLDERS_NAME = /^(?:[12]\W*[A-Z]|[LF]N)/
 
 /** The issuers that a line names. "WEST VIRGINIA" does not also name Virginia. */
 export function issuersNamedIn(text: string): { issuer: Issuer; length: number }[] {
@@ -39,7 +43,8 @@ export function issuersNamedIn(text: string): { issuer: Issuer; length: number }
 function evidenceIn(lines: readonly Line[]): Map<string, number> {
   const named = new Map<string, number>()
   const addressed = new Set<string>()
-  for (const { text } of lines) {
+  const usualHeight = lines.map(({ box }) => box.height).sort((a, b) => a - b)[lines.length >> 1] ?? 0
+  for (const [row, { text, box }] of lines.entries()) {
     const address = Object.entries(ADDRESS_ENDS).flatMap(([country, pattern]) => {
       const [, code, otherCode] = pattern.exec(text.trim()) ?? []
       return /\d{6}.*\d{4}|^(?:\d+[A-D]? ?)?(?:DL|ID|NO|LIC)/.test(text)
@@ -49,9 +54,12 @@ function evidenceIn(lines: readonly Line[]): Map<string, number> {
     for (const id of address) addressed.add(id)
     if (address.length > 0 || (STREET_LINE.test(text) && !/^\d[A-D]?\.|(?:19|20)\d\d.*(?:KINGDO|DVL?A)/.test(text)))
       continue
+    if (HOLDERS_NAME.test(text)) continue
     for (const { issuer, length } of issuersNamedIn(text)) {
-      const isHeading = HEADING_WORDS.test(text) || (length > 8 && lettersAndDigits(text).length < length + 3)
-      const weight = isHeading ? 3 : lettersAndDigits(text).length < length + 3 ? 2 : 1
+      const isAlone = lettersAndDigits(text).length < length + 3
+      const isHeading = HEADING_WORDS.test(text) || (length > 8 && isAlone)
+      const isTitle = isAlone && length > 3 && row < lines.length / 4 && box.height > TITLE_SIZE * usualHeight
+      const weight = isTitle ? 4 : isHeading ? 3 : isAlone ? 2 : 1
       named.set(issuer.id, Math.max(weight, named.get(issuer.id) ?? 0))
     }
   }

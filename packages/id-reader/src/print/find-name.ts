@@ -39,7 +39,9 @@ function labelledPart(card: Card, meaning: Meaning): Cell[] {
   const first = values.find((cell) => isNameLike(card, cell))
   if (!first) return []
   const isSameStyle = (cell: Cell) => hasCapitalWord(cell) === hasCapitalWord(first) && meanConfidence(cell) > 0.93
-  const goesOn = (cell: Cell) => isNameLike(card, cell) && !labelBefore(card, cell) && !/^\d/.test(cell.text)
+  const opensLabel = (cell: Cell) => card.cells.some(({ line, meaning }) => meaning && line === cell.line)
+  const goesOn = (cell: Cell) =>
+    isNameLike(card, cell) && !labelBefore(card, cell) && !opensLabel(cell) && !/^\d/.test(cell.text)
   return withFollowingLines(card, first, (cell) => goesOn(cell) && isSameStyle(cell))
 }
 
@@ -59,9 +61,9 @@ function neighbourOf(card: Card, half: readonly Cell[], usualSide: 1 | -1): Cell
   return []
 }
 
-/** The 1 before a family name, read as a letter. */
+/** The 1 or LN before a family name, read as one letter. */
 function withoutMisreadOne(cell: Cell): Cell {
-  const length = /^[ILT]\.? /.exec(cell.text)?.[0].length ?? 0
+  const length = /^(?![OD] )[A-Z]\.? /.exec(cell.text)?.[0].length ?? 0
   return { ...cell, text: cell.text.slice(length), characters: cell.characters.slice(length) }
 }
 
@@ -74,6 +76,8 @@ function labelledName(card: Card): Found | undefined {
     if (value.includes(' ')) return { value, cells: whole }
   }
   if (family.length === 0) family = whole
+  // Under "Surname", "Name" means the given names.
+  else if (given.length === 0) given = whole.filter((cell) => !family.includes(cell))
   family = family.filter((cell) => !given.includes(cell))
   if (given.length === 0 && family.length > 1) given = family.splice(1)
   if (given.length === 0) given = neighbourOf(card, family, 1)
@@ -119,12 +123,16 @@ function unlabelledName(card: Card, dobCell: Cell | undefined): Found | undefine
   )
   let best: (Found & { score: number }) | undefined
   for (const first of free) {
+    // North America prints names in capitals, so anything else is a signature.
+    if (card.issuer?.numbering === 'northAmerican' && !hasCapitalWord(first)) continue
     const cells = withFollowingLines(card, first, (cell) => free.has(cell))
     // A label too small to read may stand between the family name and the given names.
     if (cells.length === 1 && !first.text.includes(' ')) {
       cells.push(...neighbourOf(card, cells, 1).filter((cell) => free.has(cell) && cell.box.y > first.box.y))
     }
-    const value = nameInSpokenOrder(cells, card.issuer?.isGivenNameFirst ?? false)
+    const isGivenNameFirst = card.issuer?.isGivenNameFirst ?? false
+    const parts = cells.length > 1 && !isGivenNameFirst ? [withoutMisreadOne(first), ...cells.slice(1)] : cells
+    const value = nameInSpokenOrder(parts, isGivenNameFirst)
     const score = scoreOf(card, cells, dobCell)
     if (/\S\S.* \S| \S\S/.test(value) && score > (best?.score ?? 1)) best = { value, cells, score }
   }
@@ -133,5 +141,10 @@ function unlabelledName(card: Card, dobCell: Cell | undefined): Found | undefine
 
 /** The holder's name, given names first: from labels or field numbers where the card has them, or else by its place. */
 export function findName(card: Card, dobCell: Cell | undefined): Found | undefined {
-  return labelledName(card) ?? unlabelledName(card, dobCell)
+  const labelled = labelledName(card)
+  if (labelled) return labelled
+  const name = unlabelledName(card, dobCell)
+  const given = labelledPart(card, 'givenNames')
+  // Given names whose family name went unread are not a whole name.
+  return name?.cells.every((cell) => given.includes(cell)) ? undefined : name
 }

@@ -14,12 +14,14 @@ export function meanConfidence(cell: Cell): number {
   return confidences.length > 0 ? confidences.reduce((a, b) => a + b) / confidences.length : 1
 }
 
-/** A cell's text without a field's number before it, and with a lone digit inside a word as the letter that it must be. */
+/** A cell's text without a field's number or letter before it, and with look-alikes and lost spaces mended. */
 function nameLetters(cell: Cell): string {
   return printedText(cell)
-    .replace(/^[1-2][.,]? ?(?=\p{Lu})/u, '')
+    .replace(/^(?:1[., ]*2(?=.*,)|[1-2][.,]?|a ?[)\]]?) ?(?=\p{Lu})/u, '')
     .replace(/(?<=\p{L})[0158](?!\d)|^[05](?=['’]?\p{L}{2})/gu, asLetters)
     .replace(/(?<=\p{Lu})l(?=\p{Lu})/gu, 'I')
+    .replace(/(?<=\p{Ll})I(?![\p{L}.])/gu, 'l')
+    .replace(/(?<=\p{Ll}{3})(?<!Fitz)(?=\p{Lu})/gu, ' ')
 }
 
 function namesIssuer(card: Card, text: string): boolean {
@@ -33,7 +35,10 @@ function namesIssuer(card: Card, text: string): boolean {
 export function isNameLike(card: Card, cell: Cell): boolean {
   if (!isText(cell) || meanConfidence(cell) < LEAST_MEAN_CONFIDENCE) return false
   if (!/^(?:(?:van|von|de[lr]?|d[aiu']|la) ?)*\p{Lu}[\p{L}'’ .,*-]+$/u.test(nameLetters(cell))) return false
-  return !OFFICIAL_WORDING.test(cell.text) && !ENDS_AS_STREET.test(cell.text) && !namesIssuer(card, cell.text)
+  if (OFFICIAL_WORDING.test(cell.text) || ENDS_AS_STREET.test(cell.text) || card.isTranslation(cell)) return false
+  // People are called Washington, too.
+  const isLabelled = ['familyName', 'givenNames'].includes(card.beside(cell, -1)?.meaning ?? '')
+  return isLabelled || !namesIssuer(card, cell.text)
 }
 
 export const hasCapitalWord = (cell: Cell): boolean => /\p{Lu}{2}/u.test(printedText(cell))

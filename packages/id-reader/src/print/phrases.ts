@@ -50,19 +50,31 @@ const WORD_END = /^(?:$|[^A-Z']|[A-Z]\d|NONE|(?:BR[ON]|BL[UKN]|GR[NY]|HAZ)\b)/
 const TAKES_ONE_LETTER = /^(?:SEX|CLASS)$/
 const SHORT_LABEL = 8
 
+/** "NO. MY142866" does not start with the label NOM, and neither "28LD51455" nor "44719021D" holds ID. */
+function takesFromNumber(label: string, before: string, read: string, after: string): boolean {
+  const runsIntoDigits = /^[A-Z]?\d/.test(after)
+  if (label.length > 2) return runsIntoDigits && /\. [A-Z]$/.test(read) && label !== 'DOB'
+  // 16 and 17 are the field numbers of HT and WT.
+  const followsDigits = /(?!1[67])\d\d$/.test(before)
+  if (/\d/.test(read)) return followsDigits
+  return runsIntoDigits && (followsDigits || (/^[A-Z]+$/.test(read) && read !== label))
+}
+
 function standsAlone({ text: label }: Phrase, line: string, { start, end }: Span): boolean {
   const read = line.slice(start, end)
   if (read.replace(/[^A-Z]/g, '').length < lettersAndDigits(label).length / 2) return false
   if (label.length >= SHORT_LABEL + 2) return true
-  // "A NO" and "N O'NEIL" are not the label "NO".
+  // "A NO" and "N O'NEIL" are not the label "NO", but "DL N 123" is DLN.
   if (
     label.length <= 3 &&
     line.charAt(end) !== ':' &&
+    !(label.length === 3 && /^ \d/.test(line.slice(end))) &&
     /[A-Z\d] +[A-Z\d]/.test(read) &&
     /^[A-Z]+$/.test(lettersAndDigits(read))
   )
     return false
   const after = line.slice(end)
+  if (takesFromNumber(label, line.slice(0, start), read, after)) return false
   if (/\d$/.test(read) && /^\d/.test(after) && !/\d/.test(label)) return false
   const endsWord = WORD_END.test(after) || (TAKES_ONE_LETTER.test(label) && /^[A-Z]\b/.test(after))
   return WORD_START.test(line.slice(0, start)) && (endsWord || label.length >= SHORT_LABEL)

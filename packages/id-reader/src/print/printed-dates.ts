@@ -30,13 +30,16 @@ const FORMS = [
   `(?<year>${YEAR})${MARK}(?<month>${PAIR})${MARK}(?<day>${PAIR})`,
   `(?<day>${PAIR})(?:${MARK}| )(?<middle>${PAIR})(?:${MARK}| )?(?<year>${YEAR})`,
   `(?<!\\d)(?<day>${PAIR})(?<middle>${PAIR})(?:${MARK}| )(?<year>${YEAR})`,
+  // One of the slashes, read as a 1.
+  `(?<day>\\d\\d)(?=/...\\d{4}|1../)[/1](?<middle>\\d\\d)[/1](?<year>${YEAR})`,
   `(?<year>${YEAR}) (?<month>${PAIR}) (?<day>${PAIR})`,
   `(?<day>${PAIR})${GAP}${MONTH_WORDS}${GAP}(?<year>\\d\\d)`,
   `(?<day>\\d\\d)(?<mark>[/.-])(?<middle>\\d\\d)\\k<mark>(?<year>\\d\\d)`,
+  `(?<!\\d.*)(?<day>\\d\\d) (?<middle>\\d\\d) (?<year>\\d\\d)$`,
 ].map((form) => new RegExp(form, 'g'))
 
 /** A date may touch a field's number, a long ID number or another date, but a stray digit makes it doubtful. */
-const CLEAR_BEFORE = /(?:^|[^\d/-]|\D[/-]|^ ?[378]|\d{5}|\d\d[/.-]\d\d[/.-]\d\d)$/
+const CLEAR_BEFORE = /(?:^|[^\d/-]|\D[/-]|^ ?[378]|D[O0]8|\d{5}|\d\d[/.-]\d\d[/.-]\d\d)$/
 const CLEAR_AFTER = /^(?:$|[^\d/.-]|[/.-](?!\d)|4[A-D]|\d\d?[A-Z]{3}|\d\d[/.-]\d\d[/.-]\d\d)/
 
 function monthIn(words: string): number {

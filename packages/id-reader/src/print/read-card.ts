@@ -48,7 +48,7 @@ export function readCard(lines: readonly Line[], options: ReadOptions): CardRead
   const { date: dob, rival } = findBirthDate(card, dates, options.today)
   const expiry = findExpiry(dates, dob?.value, options.today)
   const name = findName(card, dob?.cell)
-  const number = findNumber(card, documentKind, { dob: dob?.value, fullName: name?.value })
+  const number = findNumber(card, documentKind, { dob, fullName: name?.value })
   const gender = findGender(card)
   const reading = readingOf(
     'print',
