@@ -22,6 +22,13 @@ export function reuseIfEqual<Value>(earlier: Value | undefined, value: Value): V
   return earlier !== undefined && JSON.stringify(earlier) === JSON.stringify(value) ? earlier : value
 }
 
+/** A plain loop, since it crosses a night's rows three times between Allow and the next scan. */
+function endsWith(rows: readonly unknown[], tail: readonly unknown[]): boolean {
+  const offset = rows.length - tail.length
+  for (let index = 0; index < tail.length; index++) if (tail[index] !== rows[index + offset]) return false
+  return true
+}
+
 /**
  * Folds a newest-first list from its oldest row. Where rows have only been added in front, as at each Allow, it goes on
  * from the last result and leaves a night's thousands of rows unread. `key` names whatever else `step` depends on.
@@ -35,8 +42,7 @@ export function runningFold<Row, Value>(): (
   let last: { rows: readonly Row[]; key: string; value: Value } | undefined
   return (rows, key, start, step) => {
     const addedCount = rows.length - (last?.rows.length ?? 0)
-    const goesOn =
-      last?.key === key && (last.rows === rows || last.rows.every((row, index) => row === rows[index + addedCount]))
+    const goesOn = last?.key === key && (last.rows === rows || endsWith(rows, last.rows))
     const value =
       last && goesOn ? rows.slice(0, addedCount).reduceRight(step, last.value) : rows.reduceRight(step, start)
     last = { rows, key, value }

@@ -43,6 +43,40 @@ interface Props extends CameraStatus {
   act(action: CameraAction): void
 }
 
+const Heading = memo(function Heading({ step, maySkip, act }: Pick<Props, 'step' | 'maySkip' | 'act'>): ReactNode {
+  return (
+    <View style={[layout.row, { paddingLeft: 12, minHeight: 48 }]}>
+      <Text role="heading" kind="title" style={layout.fill}>
+        {STEPS[step].title}
+      </Text>
+      {maySkip && <Button label="Skip" onPress={() => act('skip')} />}
+      {step !== 'scan' && <Button label="Start again" icon={X} hidesLabel onPress={() => act('discard')} />}
+    </View>
+  )
+})
+
+const Actions = memo(function Actions({
+  step,
+  status,
+  isBusy,
+  act,
+}: Pick<Props, 'step' | 'status' | 'isBusy' | 'act'>): ReactNode {
+  const { label, action } = mainAction(step, status === 'starting' || status === 'ready')
+  return (
+    <View style={layout.doorActions}>
+      <DenyButton act={act} />
+      <Button
+        label={label}
+        tone="sign"
+        isDoorSize
+        style={layout.fill}
+        disabled={action === 'shoot' && (isBusy || status !== 'ready')}
+        onPress={() => act(action)}
+      />
+    </View>
+  )
+})
+
 export const CameraStep = memo(function CameraStep({
   ref,
   step,
@@ -56,16 +90,9 @@ export const CameraStep = memo(function CameraStep({
   onCode,
   act,
 }: Props): ReactNode {
-  const { label, action } = mainAction(step, status === 'starting' || status === 'ready')
   return (
     <>
-      <View style={[layout.row, { paddingLeft: 12, minHeight: 48 }]}>
-        <Text role="heading" kind="title" style={layout.fill}>
-          {STEPS[step].title}
-        </Text>
-        {maySkip && <Button label="Skip" onPress={() => act('skip')} />}
-        {step !== 'scan' && <Button label="Start again" icon={X} hidesLabel onPress={() => act('discard')} />}
-      </View>
+      <Heading step={step} maySkip={maySkip} act={act} />
       <View style={layout.fill}>
         {status === 'denied' ? (
           <Scroll>
@@ -77,17 +104,7 @@ export const CameraStep = memo(function CameraStep({
         )}
       </View>
       <AfterDoubleTap step={`${step} ${uncoverCount}`}>
-        <View style={layout.doorActions}>
-          <DenyButton act={act} />
-          <Button
-            label={label}
-            tone="sign"
-            isDoorSize
-            style={layout.fill}
-            disabled={action === 'shoot' && (isBusy || status !== 'ready')}
-            onPress={() => act(action)}
-          />
-        </View>
+        <Actions step={step} status={status} isBusy={isBusy} act={act} />
       </AfterDoubleTap>
     </>
   )

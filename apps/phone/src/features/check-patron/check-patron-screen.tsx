@@ -16,17 +16,14 @@ import { colors, layout } from '../../ui/theme'
 import { useSteady } from '../../ui/use-steady'
 import { Counter } from '../dashboard/counter'
 import { StatusBanners } from '../dashboard/status-banners'
-import { type CameraAction, CameraStep, type CameraStepName } from './camera-step'
+import { type CameraAction, CameraStep } from './camera-step'
 import { type Details, saveCheck } from './check'
 import { DenyButton, DenyDialog } from './deny-dialog'
 import { DetailsForm } from './details-form'
 import { checkMachine } from './machine'
 import { useFreshCodes } from './use-fresh-codes'
+import { coversCamera, useStepBeneath } from './use-step-beneath'
 import { type CardAction, VerificationCard } from './verification-card'
-
-// Made once, so that React passes over them at each step. They follow the store themselves.
-const BANNERS = <StatusBanners />
-const COUNTER = <Counter />
 
 const styles = StyleSheet.create({
   cover: { position: 'absolute', inset: 0, backgroundColor: colors.ground, overflow: 'hidden' },
@@ -34,7 +31,7 @@ const styles = StyleSheet.create({
 /** `inert` keeps a browser's keyboard off the covered buttons. */
 const COVERED = { 'aria-hidden': true, inert: true }
 
-export function CheckPatronScreen(): ReactNode {
+function Steps(): ReactNode {
   const client = useClient()
   const go = useGo()
   const [{ calendar }] = useState(() => client.getState().view as VenueView)
@@ -88,27 +85,18 @@ export function CheckPatronScreen(): ReactNode {
     if (!isRunning() && codes.isFresh(text)) send({ type: 'code', reading: readCode(text, { today: today() }) })
   })
 
-  // The form and the card cover the camera, which stays warm beneath them, as it last was.
-  const isCovered = step === 'details' || step === 'card'
-  const beneath = useRef({ step: 'scan' as CameraStepName, maySkip: false, uncoverCount: 0 })
-  const coverCount = useRef(0)
-  if (isCovered) coverCount.current++
-  else {
-    const maySkip = step === 'idCopy' || (step === 'face' && (check.facePhoto !== null || check.method === 'manual'))
-    beneath.current = { step: step as CameraStepName, maySkip, uncoverCount: coverCount.current }
-  }
+  const beneath = useStepBeneath(step, check)
 
-  if (isReadOnly) return <Screen title="Check Patron">{BANNERS}</Screen>
+  if (isReadOnly) return null
   return (
-    <Screen>
-      {BANNERS}
+    <>
       <Banner tone="caution">{check.notice}</Banner>
       <Banner tone="stop">{error}</Banner>
       <View style={layout.fill}>
-        <View style={layout.fill} {...(isCovered && COVERED)}>
+        <View style={layout.fill} {...(coversCamera(step) && COVERED)}>
           <CameraStep
             {...cameraStatus}
-            {...beneath.current}
+            {...beneath}
             ref={camera}
             isShown={isShown}
             isBusy={isBusy}
@@ -138,8 +126,18 @@ export function CheckPatronScreen(): ReactNode {
           </View>
         </Activity>
       </View>
-      {COUNTER}
       {isDenying && <DenyDialog onDeny={save} onClose={() => setIsDenying(false)} />}
+    </>
+  )
+}
+
+export function CheckPatronScreen(): ReactNode {
+  const isReadOnly = useIsReadOnly()
+  return (
+    <Screen title={isReadOnly ? 'Check Patron' : undefined}>
+      <StatusBanners />
+      <Steps />
+      {!isReadOnly && <Counter />}
     </Screen>
   )
 }
