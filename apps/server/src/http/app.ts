@@ -55,7 +55,7 @@ export async function createApp(
     done()
   })
 
-  await sendSecurityHeaders(app)
+  sendSecurityHeaders(app)
   await app.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_BYTES } })
   enforceAccess(app, context)
   await app.register(rateLimit, {

@@ -1,11 +1,12 @@
-import helmet from '@fastify/helmet'
 import type { FastifyInstance } from 'fastify'
+import helmet from 'helmet'
 
 const SELF = "'self'"
 const NONE = "'none'"
 
-export async function sendSecurityHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
+export function sendSecurityHeaders(app: FastifyInstance): void {
+  // Fastify's plug-in would build these again for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -32,6 +33,6 @@ export async function sendSecurityHeaders(app: FastifyInstance): Promise<void> {
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('permissions-policy', 'camera=(self), microphone=(), geolocation=()')
     if (request.protocol === 'https') reply.header('strict-transport-security', 'max-age=15552000')
-    done()
+    setHeaders(request.raw, reply.raw, () => done())
   })
 }

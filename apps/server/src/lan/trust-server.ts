@@ -1,7 +1,7 @@
 import { X509Certificate } from 'node:crypto'
 import type { AddressInfo } from 'node:net'
-import helmet from '@fastify/helmet'
 import Fastify from 'fastify'
+import helmet from 'helmet'
 import type { Authority } from './authority'
 import { CERTIFICATE_PATH, type TrustDetails, trustPage } from './trust-page'
 
@@ -23,12 +23,13 @@ export async function startTrustServer(
     fingerprint: certificate.fingerprint256.replaceAll(':', ' '),
   })
   const directives = { defaultSrc: ["'none'"], styleSrc: ["'unsafe-inline'"], frameAncestors: ["'none'"] }
-  await app.register(helmet, {
+  const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives },
     strictTransportSecurity: false,
     crossOriginOpenerPolicy: false,
     originAgentCluster: false,
   })
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()))
   app.get('/', async (_request, reply) => reply.type('text/html; charset=utf-8').send(await trustPage(details())))
   app.get(CERTIFICATE_PATH, (request, reply) => {
     // iOS offers to install this type. Android no longer installs from a browser, and must save it as a file.
