@@ -23,7 +23,7 @@ export const STREET_LINE =
 
 /** Any one of these is too little to name the issuer, but enough to doubt that the day comes first. */
 export const NORTH_AMERICAN_WORDING =
-  /LICENSE|(?<![A-Z])(?:USA|DLN|HGT|WGT|EYES|HAIR|RSTR|[I1]SS|VETERAN)(?![A-Z])|\d['’] ?-? ?\d\d|, ?[A-Z]{2} ?\d{5}(?:-\d{4})?$/
+  /LICENSE|(?<![A-Z])(?:USA|DLN|HGT|WGT|EYES|HAIR|RSTR|[I1]SS|VETERAN)(?![A-Z])|\d['’] ?-? ?\d\d|(?:, ?|[A-Z]{3} (?!N[OR]))[A-Z]{2} ?\d{5}(?:-\d{4})?$/
 
 export const TITLES = /^(?:MR|MRS|MS|MISS|MX|DR|PROF|REV|SIR)\.? (?=\S)/
 

@@ -51,12 +51,15 @@ function dateOrder(
   const open = dates.filter(({ isOrderOpen, year }) => isOrderOpen && year.length === 4)
   const showsDayFirst = open.some(({ day, month }) => day > 12 && month <= 12)
   const showsMonthFirst = open.some(({ day, month }) => month > 12 && day <= 12)
-  const soundsNorthAmerican = card.cells.some(({ line }) => NORTH_AMERICAN_WORDING.test(line.text))
+  const americanLines = new Set(card.cells.flatMap(({ line }) => (NORTH_AMERICAN_WORDING.test(line.text) ? line : [])))
+  const soundsNorthAmerican = americanLines.size > 0
   // Canada's provinces use both orders, where they do not put the year first.
   if (card.issuer && !card.issuer.id.startsWith('CA')) {
     const isMonthFirst = card.issuer.isMonthFirst ?? false
-    // A state's name with nothing else American about the card may be the holder's name or birthplace.
-    const isDoubted = isMonthFirst ? showsDayFirst || !(showsMonthFirst || soundsNorthAmerican) : showsMonthFirst
+    // A place's name that the rest of the card does not bear out may be the holder's name or birthplace.
+    const isDoubted = isMonthFirst
+      ? showsDayFirst || !(showsMonthFirst || soundsNorthAmerican)
+      : showsMonthFirst || (americanLines.size > 1 && !showsDayFirst)
     return { isMonthFirst, basis: isDoubted ? 'doubted' : 'shown' }
   }
   if (showsDayFirst !== showsMonthFirst) return { isMonthFirst: showsMonthFirst, basis: 'shown' }

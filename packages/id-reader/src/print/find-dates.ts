@@ -56,7 +56,6 @@ export function findBirthDate(
   if (!date || !isPossibleBirthDate(date.value, today) || ageOn(date.value, today) < YOUNGEST_HOLDER_YEARS) return {}
   // "14/09/19" may be what is left of 1995.
   if (!date.hasFullYear && /(?:19|20)$/.test(date.cell.text)) return {}
-  if (date.isOrderDoubted) return {}
   if (!isSure(date) && !isRepeated(card, date, dates)) return {}
   const others = dates.filter((other) => other.value !== date.value && isSure(other))
   // Nothing on a card happens before its holder's birth, nor in early childhood unless the holder is a child.

@@ -123,8 +123,8 @@ function unlabelledName(card: Card, dobCell: Cell | undefined): Found | undefine
   )
   let best: (Found & { score: number }) | undefined
   for (const first of free) {
-    // North America prints names in capitals, so anything else is a signature.
-    if (card.issuer?.numbering === 'northAmerican' && !hasCapitalWord(first)) continue
+    // North America prints names in capitals, so a whole name in small letters is a signature.
+    if (card.issuer?.numbering === 'northAmerican' && !hasCapitalWord(first) && first.text.includes(' ')) continue
     const cells = withFollowingLines(card, first, (cell) => free.has(cell))
     // A label too small to read may stand between the family name and the given names.
     if (cells.length === 1 && !first.text.includes(' ')) {

@@ -35,7 +35,6 @@ const FORMS = [
   `(?<year>${YEAR}) (?<month>${PAIR}) (?<day>${PAIR})`,
   `(?<day>${PAIR})${GAP}${MONTH_WORDS}${GAP}(?<year>\\d\\d)`,
   `(?<day>\\d\\d)(?<mark>[/.-])(?<middle>\\d\\d)\\k<mark>(?<year>\\d\\d)`,
-  `(?<!\\d.*)(?<day>\\d\\d) (?<middle>\\d\\d) (?<year>\\d\\d)$`,
 ].map((form) => new RegExp(form, 'g'))
 
 /** A date may touch a field's number, a long ID number or another date, but a stray digit makes it doubtful. */

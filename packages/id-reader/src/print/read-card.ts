@@ -69,6 +69,8 @@ export function readCard(lines: readonly Line[], options: ReadOptions): CardRead
     if (dob.label !== 'dob' || (dob.confidence ?? 0) < CERTAIN) reading.fields.dob = null
   }
   if (reading.fields.dob && dob?.alternative) reading.alternatives.dob = dob.alternative
+  // The alternative stays, so that the guard is asked which comes first and does not copy the digits.
+  if (dob?.isOrderDoubted) reading.fields.dob = null
   if (expiry?.alternative) reading.alternatives.idExpiry = expiry.alternative
   reading.notPrinted = notPrintedOn(card, reading)
   const cells = {
