@@ -4,7 +4,7 @@ import sharp from 'sharp'
 import { expect, test } from 'vitest'
 import { BAN, jpeg } from '../../apps/server/test/harness'
 import { eventually } from '../support/eventually'
-import { answering, LOGIN_PAGE, OFFLINE, ONLINE, only, settle } from '../support/test-phone'
+import { answering, LOGIN_PAGE, OFFLINE, ONLINE, only, SILENT, settle } from '../support/test-phone'
 import { startWorld } from '../support/world'
 
 const { server, openVenue } = await startWorld()
@@ -89,6 +89,23 @@ test('bans’ photos and tonight’s faces are fetched ahead, and leave with the
   await updateBan(banId, { status: 'rejected' })
   await south.reconnect()
   await eventually(() => expect(south.rowCount('cached_photos')).toBe(0))
+})
+
+test('a ban’s photo that was cut off by a restart is fetched, though nothing else changes', async () => {
+  const { addPhone, time } = await openVenue()
+  const [north, south] = [await addPhone(), await addPhone()]
+  await north.submit('ban.raise', BAN, [photo])
+  await north.client.syncNow()
+  south.wire = only('/photos/file', SILENT)
+  await south.client.syncNow()
+  expect([south.view.bans.length, south.rowCount('cached_photos')]).toEqual([1, 0])
+
+  south.wire = ONLINE
+  await south.restart()
+  await eventually(() => {
+    time.advance(1_000)
+    expect(south.rowCount('cached_photos')).toBe(1)
+  })
 })
 
 test('a login page is never kept as a photo', async () => {

@@ -20,6 +20,8 @@ interface Download {
 /** Holds what a verdict shows offline: thumbnails of live bans' photos and of tonight's faces, and nothing else. */
 export class PhotoCache {
   readonly loop: Loop
+  /** The last round left photos to fetch, for want of a session or a connection. */
+  isBehind = false
   /** Paths on disk. It is read when first needed, and again after a wipe. */
   private held: { paths: Set<string>; wipeCount: number } | null = null
   private readonly unavailable = new Set<string>()
@@ -66,7 +68,8 @@ export class PhotoCache {
       await this.evict([...held].filter((path) => !wanted.has(path)).slice(0, PHOTOS_PER_GROUP * 8), held)
       const isMissing = (path: string): boolean => !held.has(path) && !this.unavailable.has(path)
       const missing = [...wanted].filter(isMissing).slice(0, PHOTOS_PER_GROUP)
-      if (missing.length === 0 || !this.session() || this.device.connection !== 'online') {
+      this.isBehind = missing.length > 0 && (!this.session() || this.device.connection !== 'online')
+      if (missing.length === 0 || this.isBehind) {
         if ([...held].every((path) => wanted.has(path))) return null
         continue
       }

@@ -94,7 +94,7 @@ export class Engine {
     if (isReconnection || reset === 'rewound') this.catchingUp = sync.sendEverything()
     else if (site.outbox.items.some(isSent)) void sync.uploader.loop.run()
     const hasChanged = [changes.bans, changes.entries].some((part) => part.rows.length + part.removedIds.length > 0)
-    if (hasChanged || reset || isReconnection) void sync.photoCache.loop.run()
+    if (hasChanged || reset || isReconnection || sync.photoCache.isBehind) void sync.photoCache.loop.run()
     void this.afterPulls.run()
   }
 
