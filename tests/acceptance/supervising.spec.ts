@@ -62,6 +62,25 @@ test("a guard joins by scanning the invite's QR, changes their password, and is 
   await door.see('Face Enrolment')
 })
 
+test('a save that ends after its form has gone leaves the next form open', async ({ office }) => {
+  const held = []
+  await office.page.route('**/auth/password', (route) => void held.push(route))
+  await office.tab('Settings')
+  await office.follow('Change password')
+  await office.fill({ 'Current password': PASSWORD, 'New password': 'a longer phrase' })
+  await office.tap('Save')
+  await expect.poll(() => held.length).toBe(1)
+  await office.tap('Back')
+  await office.tap('Discard')
+  await office.follow('Change venue settings')
+  await office.fill({ Capacity: '120' })
+  await held[0].continue()
+  await office.see('Password changed')
+  await office.tap('Back')
+  await office.tap('Keep editing')
+  await expect(office.field('Capacity')).toHaveValue('120')
+})
+
 test('settings reach the door, a shorter period first says what will go, and a demoted supervisor is refused', async ({
   server,
   door,

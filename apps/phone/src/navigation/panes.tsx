@@ -1,6 +1,6 @@
 /** A screen's place in the app. On a phone it opens others over itself, and at a desk beside itself. */
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native'
-import { type ComponentType, type ReactNode, useEffect, useMemo, useRef, useState } from 'react'
+import { type ComponentType, type ReactNode, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react'
 import { View } from 'react-native'
 import { ShownContext } from '../session/client'
 import { colors, layout, useIsDesk } from '../ui/theme'
@@ -12,6 +12,26 @@ type Ask = Parameters<Go['guardLeaving']>[0]
 export function PlacedScreen({ name, params }: Place): ReactNode {
   const Component = SCREENS[name] as ComponentType<object>
   return <Component {...params} />
+}
+
+/** A save can finish after its screen has closed, and must not then close whichever screen has taken its place. */
+function useWhileOpen(go: Go): Go {
+  const isOpen = useRef(true)
+  useLayoutEffect(() => {
+    isOpen.current = true
+    return () => {
+      isOpen.current = false
+      go.guardLeaving(null)
+    }
+  }, [go])
+  return useMemo(
+    () => ({
+      ...go,
+      back: go.back && (() => isOpen.current && go.back?.()),
+      guardLeaving: (ask) => isOpen.current && go.guardLeaving(ask),
+    }),
+    [go],
+  )
 }
 
 function Pane({
@@ -27,7 +47,7 @@ function Pane({
 }): ReactNode {
   return (
     <View style={isInView ? layout.fill : { display: 'none' }}>
-      <GoContext value={go}>
+      <GoContext value={useWhileOpen(go)}>
         <ShownContext value={isShown && isInView}>{children}</ShownContext>
       </GoContext>
     </View>

@@ -12,6 +12,7 @@ import { type InForm, Labelled, useFormField } from './fields'
 import { JpegPhoto } from './photo'
 import { SHARE_ROW } from './screen'
 import { layout } from './theme'
+import { useSteady } from './use-steady'
 
 /** Wrapped, since the form library copies a bare list's bytes one by one. */
 export class FormPhoto {
@@ -24,13 +25,15 @@ export function PhotosField<Values extends FieldValues, Parsed>(field: InForm<Va
   const { value, onChange, error } = useFormField(field)
   const photos: FormPhoto[] = value
   const action = useAction()
+  // A check's own photos may arrive while the picker is open.
+  const append = useSteady((photo: FormPhoto) => onChange([...photos, photo].slice(0, LIMITS.photosPerRecord)))
   const add = (pick: PickPhoto): Promise<void> =>
     action.run(async () => {
       const still = await pick()
       if (still === 'refused') throw new Error('The phone would not open that. Allow it in the settings.')
       if (still === 'cancelled') return
       const jpeg = await still.jpeg
-      onChange([...photos, new FormPhoto(() => jpeg)])
+      append(new FormPhoto(() => jpeg))
       still.release()
     })
   const mayAdd = photos.length < LIMITS.photosPerRecord && !action.isBusy

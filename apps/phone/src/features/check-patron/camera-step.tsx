@@ -64,7 +64,7 @@ const Actions = memo(function Actions({
   const { label, action } = mainAction(step, status === 'starting' || status === 'ready')
   return (
     <View style={layout.doorActions}>
-      <DenyButton act={act} />
+      <DenyButton act={act} disabled={isBusy} />
       <Button
         label={label}
         tone="sign"

@@ -73,7 +73,8 @@ function Steps(): ReactNode {
     pick: () => run(() => pickFor('photo')),
     manual: () => run(() => pickFor('manual')),
     discard: () => run(async () => finish(false)),
-    deny: () => setIsDenying(true),
+    // Not during a save, or the reason would land on the next check.
+    deny: () => isRunning() || setIsDenying(true),
     allow: () => save(null),
     ban: () =>
       check.details &&

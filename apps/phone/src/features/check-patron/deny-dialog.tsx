@@ -6,8 +6,22 @@ import { Dialog } from '../../ui/dialog'
 import { Field } from '../../ui/fields'
 import { layout } from '../../ui/theme'
 
-export const DenyButton = memo(function DenyButton({ act }: { act(action: 'deny'): void }): ReactNode {
-  return <Button label="Deny" tone="stop" isDoorSize style={{ minWidth: 100 }} onPress={() => act('deny')} />
+interface Props {
+  act(action: 'deny'): void
+  disabled?: boolean
+}
+
+export const DenyButton = memo(function DenyButton({ act, disabled }: Props): ReactNode {
+  return (
+    <Button
+      label="Deny"
+      tone="stop"
+      isDoorSize
+      disabled={disabled}
+      style={{ minWidth: 100 }}
+      onPress={() => act('deny')}
+    />
+  )
 })
 
 export function DenyDialog({ onDeny, onClose }: { onDeny(reason: string): void; onClose(): void }): ReactNode {
