@@ -54,6 +54,10 @@ function decode({ data, dims }: Tensor): Glyph[] {
   return glyphs
 }
 
+function withSpaces(glyphs: readonly Glyph[], gaps: readonly boolean[]): Pick<Glyph, 'character' | 'confidence'>[] {
+  return glyphs.flatMap((glyph, at) => (gaps[at] ? [{ character: ' ', confidence: 1 }, glyph] : [glyph]))
+}
+
 export async function recognise(models: Models, picture: Picture, line: Region, look: Look): Promise<RecognisedText> {
   const region = { ...line, width: line.width + 2 * look.margin * line.height, height: line.height * look.crop }
   const height = look.heightPx
@@ -63,10 +67,7 @@ export async function recognise(models: Models, picture: Picture, line: Region, 
   const brightness = brightnessOf(data)
   const glyphs = decode(await models[look.model]({ data, dims: [1, 3, height, width] }))
   const isZoneRow = glyphs.filter(({ character }) => character === '<').length > 1
-  const gaps = findWordGaps(glyphs, brightness, width)
-  const characters = isZoneRow
-    ? withFillers(glyphs)
-    : glyphs.flatMap((glyph, at) => (gaps[at] ? [{ character: ' ', confidence: 1 }, glyph] : [glyph]))
+  const characters = isZoneRow ? withFillers(glyphs) : withSpaces(glyphs, findWordGaps(glyphs, brightness, width))
   return {
     text: characters.map(({ character }) => character).join(''),
     confidences: characters.map(({ confidence }) => confidence),
